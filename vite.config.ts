@@ -1,0 +1,39 @@
+import { resolve } from 'node:path';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import app from './package.json' with { type: 'json' };
+
+const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+// React Native libraries publish JSX in plain .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => ({
+  root: 'web',
+  plugins: [react()],
+  define: {
+    global: 'globalThis',
+    __DEV__: JSON.stringify(mode === 'development'),
+    'import.meta.env.APP_VERSION': JSON.stringify(app.version),
+  },
+  resolve: {
+    extensions,
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^@sqlite\.org\/sqlite-wasm\/sqlite3\.wasm$/, replacement: '@sqlite.org/sqlite-wasm/sqlite3.wasm?url' },
+    ],
+  },
+  assetsInclude: ['**/*.onnx', '**/*.tflite', '**/*.ort'],
+  worker: { format: 'es' },
+  optimizeDeps: {
+    exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
+    rolldownOptions: { resolve: { extensions }, moduleTypes },
+  },
+  build: {
+    outDir: resolve(process.env.WEB_DIR ?? 'dist/web'),
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 1000,
+    rolldownOptions: { moduleTypes, experimental: { lazyBarrel: true }, checks: { moduleLevelDirective: false } },
+  },
+}));

@@ -1,0 +1,21 @@
+import { readdirSync } from 'node:fs';
+import { join, parse } from 'node:path';
+import { defineConfig } from 'vitest/config';
+
+const twinsFolder = join(import.meta.dirname, 'test/data');
+
+/** `test/data/sqlite.ts` stands in for `src/platform/sqlite`, and so on, so data code runs on real parts in Node. */
+const nodeTwins = readdirSync(twinsFolder).map(file => ({
+  find: new RegExp(`^\\..*/platform/${parse(file).name}$`),
+  replacement: join(twinsFolder, file),
+}));
+
+export default defineConfig({
+  resolve: { alias: nodeTwins },
+  define: { __DEV__: 'false' },
+  test: {
+    include: ['{src,server,contract,test,scripts,web,bench,bin}/**/*.test.ts'],
+    testTimeout: 30_000,
+    hookTimeout: 30_000,
+  },
+});

@@ -1,0 +1,35 @@
+:root {
+  --page: #faf9f6;
+  --thread: #2238c4;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --page: #12141c;
+    --thread: #a3b1ff;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+  background: var(--page);
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+:focus-visible {
+  outline: 2px solid var(--thread);
+  outline-offset: 2px;
+}
