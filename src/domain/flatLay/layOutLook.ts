@@ -1,0 +1,130 @@
+import type { Category } from '../wardrobe/garments';
+import {
+  backToFront,
+  boundsOf,
+  fitInto,
+  isClothing,
+  tiltOf,
+  unplaced,
+  type Garment,
+  type Placement,
+  type Size,
+} from './placement';
+
+type Row<G extends Garment> = Placement<G>[];
+type Column<G extends Garment> = Row<G>[];
+
+const READING_ORDER: readonly Category[] = [
+  'top',
+  'bottom',
+  'dress',
+  'outerwear',
+  'shoes',
+  'bag',
+  'other',
+  'accessory',
+];
+const HEIGHTS_TRIED = 14;
+
+/** How far things may overlap, in the units of their natural sizes. Clothes lap over each other; small things barely do. */
+interface Overlap {
+  clothes: number;
+  things: number;
+}
+const CUT_OUTS: Overlap = { clothes: 15, things: 2 };
+const PRINTS: Overlap = { clothes: 5, things: 2 };
+
+const rank = ({ category, isLayer }: Garment) =>
+  READING_ORDER.indexOf(isLayer && category === 'top' ? 'outerwear' : category);
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+const rowWidth = (row: Row<Garment>) => sum(row.map(each => each.width));
+const rowHeight = (row: Row<Garment>) => Math.max(...row.map(each => each.height));
+const columnWidth = (column: Column<Garment>) => Math.max(...column.map(rowWidth));
+const holdsClothing = (row: Row<Garment> | undefined) => row?.some(each => isClothing(each.garment)) ?? false;
+const liesAbove = (row: Row<Garment>) =>
+  row.every(each => ['hat', 'cap', 'beanie', 'sunglasses'].includes(each.garment.type));
+const liesBelow = (row: Row<Garment>) => row.some(each => each.garment.category === 'shoes');
+
+function lap(above: Row<Garment> | undefined, below: Row<Garment>, overlap: Overlap): number {
+  if (!above) return 0;
+  return holdsClothing(above) && holdsClothing(below) ? overlap.clothes : overlap.things;
+}
+
+function columnHeight(column: Column<Garment>, overlap: Overlap): number {
+  return sum(column.map((row, index) => rowHeight(row) - lap(column[index - 1], row, overlap)));
+}
+
+/** Clothes fill columns in reading order; each small thing then takes the first gap that holds it. */
+function intoColumns<G extends Garment>(boxes: Placement<G>[], height: number, overlap: Overlap): Column<G>[] {
+  const columns: Column<G>[] = [];
+  for (const box of boxes) {
+    const hasRoom = (column: Column<G>) => columnHeight([...column, [box]], overlap) <= height;
+    if (isClothing(box.garment)) {
+      const last = columns.at(-1);
+      const wouldCoverLayer = box.garment.isLayer && last?.some(row => !row[0]?.garment.isLayer) && boxes.length < 8;
+      if (last && hasRoom(last) && !wouldCoverLayer) last.push([box]);
+      else columns.push([[box]]);
+      continue;
+    }
+    const roomiest = columns.filter(hasRoom).sort((a, b) => columnHeight(a, overlap) - columnHeight(b, overlap))[0];
+    const shared = columns.flatMap(column =>
+      column.filter(row => !holdsClothing(row) && rowWidth(row) + box.width <= columnWidth(column) * 1.1),
+    )[0];
+    if (roomiest) roomiest.push([box]);
+    else if (shared) shared.push(box);
+    else columns.push([[box]]);
+  }
+  const level = (row: Row<G>) => Number(liesBelow(row)) - Number(liesAbove(row));
+  return columns.map(column => column.sort((a, b) => level(a) - level(b)));
+}
+
+function place<G extends Garment>(columns: Column<G>[], overlap: Overlap): Placement<G>[] {
+  const height = Math.max(...columns.map(column => columnHeight(column, overlap)));
+  const placements: Placement<G>[] = [];
+  let edge = 0;
+  columns.forEach((column, columnIndex) => {
+    const width = columnWidth(column);
+    if (columnIndex > 0) edge -= column.some(holdsClothing) ? overlap.clothes : overlap.things;
+    const spare = height - columnHeight(column, overlap);
+    const gap = spare / (column.length + 1);
+    const standsOnFloor = column.length === 1 && column.every(liesBelow);
+    let top = standsOnFloor ? spare : gap;
+    column.forEach((row, rowIndex) => {
+      const above = column[rowIndex - 1];
+      if (above) top += (holdsClothing(above) && holdsClothing(row) ? 0 : gap) - lap(above, row, overlap);
+      let left = edge + (width - rowWidth(row)) / 2;
+      row.forEach((box, index) => {
+        const direction = (columnIndex + rowIndex + index) % 2 === 0 ? -1 : 1;
+        placements.push({
+          ...box,
+          left,
+          top: top + (rowHeight(row) - box.height) / 2,
+          tilt: direction * tiltOf(box.garment),
+        });
+        left += box.width;
+      });
+      top += rowHeight(row);
+    });
+    edge += width;
+  });
+  return placements;
+}
+
+/** Lays a look out in a frame, back to front. The order in which its pieces were chosen makes no difference. */
+export function layOutLook<G extends Garment>(garments: readonly G[], frame: Size): Placement<G>[] {
+  if (garments.length === 0) return [];
+  const boxes = [...garments].sort((a, b) => rank(a) - rank(b) || (a.id < b.id ? -1 : 1)).map(unplaced);
+  const overlap = garments.some(garment => garment.isPrint) ? PRINTS : CUT_OUTS;
+  const lowest = Math.max(...boxes.map(box => box.height));
+  const highest = sum(boxes.map(box => box.height));
+
+  let best = { scale: 0, placements: boxes };
+  for (let step = 0; step <= HEIGHTS_TRIED; step++) {
+    const height = lowest * (highest / lowest) ** (step / HEIGHTS_TRIED);
+    const placements = place(intoColumns(boxes, height, overlap), overlap);
+    const bounds = boundsOf(placements);
+    const scale = Math.min(frame.width / bounds.width, frame.height / bounds.height);
+    if (scale > best.scale) best = { scale, placements };
+  }
+  return backToFront(fitInto(best.placements, frame, garments.length === 1 ? 0.84 : 0.96));
+}

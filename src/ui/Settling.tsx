@@ -1,0 +1,53 @@
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
+
+interface Pose {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+  tilt: number;
+}
+
+const DURATION = 220;
+const LIFT = 1.12;
+
+let reducesMotion = false;
+void AccessibilityInfo.isReduceMotionEnabled().then(reduces => (reducesMotion = reduces));
+AccessibilityInfo.addEventListener('reduceMotionChanged', reduces => (reducesMotion = reduces));
+
+const centre = ({ left, top, width, height }: Pose) => ({ x: left + width / 2, y: top + height / 2 });
+const move = (from: Pose | null, to: Pose) => ({ from, to, progress: new Animated.Value(0) });
+
+/** Drops its child into a place, and glides it to each new one. With reduced motion it only fades in. */
+export function Settling({ children, ...pose }: Pose & { children: ReactNode }) {
+  const [{ from, to, progress }, setMove] = useState(() => move(null, pose));
+  if (to.left !== pose.left || to.top !== pose.top || to.width !== pose.width) setMove(move(to, pose));
+
+  useLayoutEffect(() => {
+    const animation = Animated.timing(progress, {
+      toValue: 1,
+      duration: DURATION,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [progress]);
+
+  const { tilt, ...box } = pose;
+  const start = (!reducesMotion && from) || pose;
+  const between = <T extends number | string>(first: T, last: T) =>
+    progress.interpolate({ inputRange: [0, 1], outputRange: [first, last] as number[] | string[] });
+  const transform = [
+    { translateX: between(centre(start).x - centre(pose).x, 0) },
+    { translateY: between(centre(start).y - centre(pose).y, 0) },
+    { rotate: between(`${start.tilt}deg`, `${tilt}deg`) },
+    { scale: between(from || reducesMotion ? start.width / pose.width : LIFT, 1) },
+  ];
+  return (
+    <Animated.View style={{ position: 'absolute', ...box, opacity: between(from ? 1 : 0.2, 1), transform }}>
+      {children}
+    </Animated.View>
+  );
+}

@@ -1,0 +1,117 @@
+import { memo, useId } from 'react';
+import Svg, { Defs, G, LinearGradient, Path, Pattern, Stop } from 'react-native-svg';
+import type { Colour, GarmentType } from '../../domain/wardrobe/garments';
+import { drawingOf } from './drawingOf';
+import { PRINT_INKS, SWATCHES } from './swatches';
+import { tonesOf } from './tonesOf';
+
+interface Props {
+  type: GarmentType;
+  colour: Colour | null;
+  width: number;
+  height: number;
+}
+
+const SHADOW = '#171A26';
+/** Below this many points across, stitches and highlights are too fine to see. */
+const FINE_FROM = 56;
+
+const petals = (x: number, y: number) =>
+  [
+    [0, -1.7],
+    [1.6, -0.5],
+    [1, 1.4],
+    [-1, 1.4],
+    [-1.6, -0.5],
+  ]
+    .map(([dx = 0, dy = 0]) => `M${x + dx - 1} ${y + dy}a1 1 0 1 0 2 0a1 1 0 1 0-2 0`)
+    .join('');
+const leaf = (x: number, y: number) => `M${x} ${y}q0-3 3.4-3.4q0 3-3.4 3.4q-2.6 .4-3-2.2q2.600-.2 3 2.200`;
+
+const PRINTS = {
+  stripes: { size: 12, inks: ['M0 1h12v2.2H0zM0 7h12v2.2H0z', 'M0 4.800h12v.6H0z'] },
+  flowers: { size: 18, inks: [leaf(13, 6) + leaf(4, 15.5), petals(4.5, 4.5) + petals(13.5, 13)] },
+};
+
+/** A garment type in a colour, centred in the given size. */
+export const GarmentDrawing = memo(function GarmentDrawing({ type, colour, width, height }: Props) {
+  const id = useId().replace(/\W/g, '');
+  const { sketch, box, paths } = drawingOf(type);
+  const tones = tonesOf(colour);
+  const print = colour === 'multi' ? PRINTS[sketch.print ?? 'stripes'] : null;
+  const isFine = Math.max(width, height) >= FINE_FROM;
+  const cloth = `url(#${id})`;
+
+  const garment = (
+    <>
+      {isFine && (
+        <Path d={paths.body} transform="translate(0 2.6)" stroke={SHADOW} strokeWidth={5.4} strokeOpacity={0.035} />
+      )}
+      <Path
+        d={paths.body}
+        transform="translate(0 1.8)"
+        fill={SHADOW}
+        fillOpacity={0.1}
+        stroke={SHADOW}
+        strokeWidth={2.4}
+        strokeOpacity={0.06}
+      />
+      <Path d={paths.body} fill={cloth} stroke={tones.line} />
+      {paths.inside !== '' && <Path d={paths.inside} fill={sketch.liningColour ?? tones.inside} stroke={tones.line} />}
+      {isFine && paths.lights !== '' && <Path d={paths.lights} fill="#FFF" fillOpacity={tones.lightStrength} />}
+      {paths.folds !== '' && (
+        <Path
+          d={paths.folds}
+          fill={tones.fold}
+          fillOpacity={tones.foldStrength}
+          stroke={tones.fold}
+          strokeWidth={2.2}
+          strokeOpacity={tones.foldStrength / 5}
+        />
+      )}
+      {paths.seams !== '' && <Path d={paths.seams} stroke={tones.line} strokeWidth={0.45} />}
+      {paths.parts !== '' && <Path d={paths.parts} fill={print ? tones.cloth : cloth} stroke={tones.line} />}
+      {paths.trim !== '' && (
+        <Path
+          d={paths.trim}
+          fill={sketch.trimColour ?? '#F4EEDF'}
+          stroke={SHADOW}
+          strokeWidth={0.4}
+          strokeOpacity={0.45}
+        />
+      )}
+      {isFine && paths.stitches !== '' && (
+        <Path
+          d={paths.stitches}
+          stroke={sketch.stitchColour ?? tones.stitch}
+          strokeWidth={0.4}
+          strokeDasharray="1.1 1"
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Svg width={width} height={height} viewBox={`${box.left} ${box.top} ${box.width} ${box.height}`} aria-hidden>
+      <Defs>
+        {print ? (
+          <Pattern id={id} patternUnits="userSpaceOnUse" width={print.size} height={print.size}>
+            <Path d="M-1-1h20v20H-1z" fill={SWATCHES.multi} />
+            <Path d={print.inks[0]} fill={PRINT_INKS[0]} />
+            <Path d={print.inks[1]} fill={PRINT_INKS[1]} />
+          </Pattern>
+        ) : (
+          <LinearGradient id={id} x1="0.1" y1="0" x2="0.9" y2="1">
+            <Stop offset="0" stopColor={tones.lit} />
+            <Stop offset="0.5" stopColor={tones.cloth} />
+            <Stop offset="1" stopColor={tones.shaded} />
+          </LinearGradient>
+        )}
+      </Defs>
+      <G fill="none" strokeWidth={0.6} strokeLinejoin="round" strokeLinecap="round">
+        {sketch.partner && <G transform={`translate(${sketch.partner.join(' ')})`}>{garment}</G>}
+        {garment}
+      </G>
+    </Svg>
+  );
+});
