@@ -1,0 +1,16 @@
+import type { Kysely } from 'kysely';
+
+/** Moments are epoch milliseconds in `bigint` columns, which both databases return as numbers. */
+export interface Tables {
+  weather: {
+    kind: string;
+    position: string;
+    /** JSON; null until the first fetch has succeeded. */
+    body: string | null;
+    fetched_at: number;
+    /** Until then one replica is fetching this place and the others wait for it. */
+    claimed_until: number;
+  };
+}
+
+export type Database = Kysely<Tables>;

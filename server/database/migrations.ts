@@ -1,0 +1,7 @@
+import type { Migration } from 'kysely/migration';
+import { createWeatherTable } from '../weather/createWeatherTable.ts';
+
+/** Applied in the order of their names. A released migration is never edited. */
+export const migrations: Record<string, Migration> = {
+  '001-weather': { up: createWeatherTable },
+};

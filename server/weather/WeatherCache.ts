@@ -1,0 +1,99 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
+import pTimeout from 'p-timeout';
+import type { Coordinates } from '../../contract/weather.ts';
+import type { Database } from '../database/Tables.ts';
+import type { Api } from '../http/Api.ts';
+import { HttpError } from '../http/HttpError.ts';
+import { UpstreamError } from '../openMeteo/UpstreamError.ts';
+import { WeatherTable, type Fetched } from './WeatherTable.ts';
+
+/** The app gives up after 8 s. With an older answer at hand, there is less reason to keep it waiting. */
+const WAIT_MS = { withNothing: 7_000, withStale: 2_000 };
+const POLL_MS = 100;
+const SWEEP_EVERY_MS = 3_600_000;
+
+export interface WeatherSource<Value> {
+  kind: string;
+  placesInMemory: number;
+  /** How long one fetch may take. */
+  timeoutMs: number;
+  /** How long an answer may stand in while no fresh one can be had. */
+  keepMs: number;
+  isFresh(fetched: Fetched<Value>): boolean;
+  fetch(position: { latitude: string; longitude: string }): Promise<Value>;
+}
+
+/** Memory, then the database, then Open-Meteo: one call for a place however many requests and replicas want it. */
+export class WeatherCache<Value> {
+  #app: Api;
+  #source: WeatherSource<Value>;
+  #table: WeatherTable<Value>;
+  #memory: LRUCache<string, Fetched<Value>>;
+  #underWay = new Map<string, Promise<Fetched<Value> | undefined>>();
+
+  constructor(app: Api, database: Database, source: WeatherSource<Value>) {
+    this.#app = app;
+    this.#source = source;
+    this.#table = new WeatherTable(database, source.kind, app.report);
+    this.#memory = new LRUCache({ max: source.placesInMemory });
+    const sweep = () => this.#table.forgetBefore(Date.now() - source.keepMs);
+    const sweeper = setInterval(sweep, SWEEP_EVERY_MS).unref();
+    app.addHook('onReady', sweep);
+    app.addHook('onClose', async () => clearInterval(sweeper));
+  }
+
+  async get({ latitude, longitude }: Coordinates): Promise<Fetched<Value>> {
+    // About 10 m. Coarser rounding could move a valley town up its slope.
+    const position = `${Math.round(latitude * 1e4) / 1e4},${Math.round(longitude * 1e4) / 1e4}`;
+    const known = this.#memory.get(position);
+    if (known && this.#source.isFresh(known)) return known;
+
+    let lookup = this.#underWay.get(position);
+    if (!lookup) this.#underWay.set(position, (lookup = this.#lookUp(position)));
+    const found = await lookup;
+    if (!found)
+      throw new HttpError(503, 'weather_unavailable', 'The weather service cannot be reached. Try again later.');
+    return found;
+  }
+
+  /** Answers in time with the best there is, while a slow fetch goes on for the next request. */
+  async #lookUp(position: string): Promise<Fetched<Value> | undefined> {
+    const started = performance.now();
+    await this.#readStored(position);
+    const refresh = this.#refresh(position)
+      .catch(error => error instanceof UpstreamError || this.#app.report(error))
+      .finally(() => this.#underWay.delete(position));
+    const wait = (this.#usable(position) ? WAIT_MS.withStale : WAIT_MS.withNothing) - (performance.now() - started);
+    await pTimeout(refresh, { milliseconds: Math.max(wait, 1), message: false });
+    return this.#usable(position);
+  }
+
+  async #refresh(position: string): Promise<void> {
+    for (;;) {
+      const known = this.#memory.get(position);
+      if (known && this.#source.isFresh(known)) return;
+      if (await this.#table.claim(position, known?.fetchedAt ?? 0, this.#source.timeoutMs)) break;
+      await sleep(POLL_MS);
+      await this.#readStored(position);
+    }
+    let fetched: Fetched<Value> | undefined;
+    try {
+      const [latitude = '', longitude = ''] = position.split(',');
+      fetched = { value: await this.#source.fetch({ latitude, longitude }), fetchedAt: Date.now() };
+      this.#memory.set(position, fetched);
+    } finally {
+      await this.#table.release(position, fetched);
+    }
+  }
+
+  async #readStored(position: string): Promise<void> {
+    const stored = await this.#table.read(position);
+    if (stored && stored.fetchedAt > (this.#memory.get(position)?.fetchedAt ?? 0)) this.#memory.set(position, stored);
+  }
+
+  #usable(position: string): Fetched<Value> | undefined {
+    const known = this.#memory.get(position);
+    return known && Date.now() - known.fetchedAt < this.#source.keepMs ? known : undefined;
+  }
+}
