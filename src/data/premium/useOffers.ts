@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query';
+import { offersResponse, type Period } from '../../../contract/billing';
+import { deviceStore } from '../../platform/store';
+import type { Till } from '../../platform/Till';
+import { queryClient } from '../queryClient';
+import { callBilling } from './callBilling';
+import { testTill } from './testTill';
+
+export interface Offer {
+  productId: string;
+  period: Period;
+  amount: number;
+  currency: string;
+  /** The price as the store writes it. The test store leaves that to the app. */
+  text?: string;
+}
+
+/** Null where this device has no store to buy from. */
+export type Shop = { till: Till; offers: Offer[] } | null;
+
+async function fetchShop(): Promise<Shop> {
+  const { stores, offers } = await callBilling('/offers', offersResponse);
+  if (stores.includes('test')) {
+    return {
+      till: testTill,
+      offers: offers.flatMap(({ testPrice, ...offer }) => (testPrice ? [{ ...offer, ...testPrice }] : [])),
+    };
+  }
+  if (!deviceStore) return null;
+  if (!stores.includes(deviceStore.name)) throw new Error('The backend could not verify a purchase from this store');
+  const prices = await deviceStore.prices(offers.map(offer => offer.productId));
+  const priced = offers.flatMap(({ productId, period }) =>
+    prices.filter(price => price.productId === productId).map(price => ({ ...price, period })),
+  );
+  if (priced.length === 0) throw new Error('The store sells none of the products');
+  return { till: deviceStore, offers: priced };
+}
+
+/** Ten seconds for all of it: registering, the offers and the store's prices. */
+export function loadShop(): Promise<Shop> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The offers took too long')), 10_000);
+    fetchShop()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export function useOffers() {
+  const { data, isError, isFetching, refetch } = useQuery(
+    { queryKey: ['offers'], queryFn: loadShop, gcTime: 0, structuralSharing: false, refetchOnWindowFocus: false },
+    queryClient,
+  );
+  return { shop: data, hasFailed: isError && !isFetching, retry: () => void refetch() };
+}

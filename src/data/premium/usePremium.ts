@@ -1,0 +1,21 @@
+import { type Entitlement, type Standing, standingOf } from '../../domain/premium/standing';
+import { useNow } from '../clock';
+import { readDocument, useDocument, writeDocument } from '../documents';
+
+const KEY = 'entitlement';
+
+export const currentEntitlement = (): Entitlement | null => readDocument('account', KEY);
+export const useEntitlement = (): Entitlement | null => useDocument('account', KEY);
+export const saveEntitlement = (entitlement: Entitlement): Promise<boolean> =>
+  writeDocument('account', KEY, entitlement);
+
+export const currentStanding = (): Standing => standingOf(currentEntitlement(), Date.now());
+
+export function useStanding(): Standing {
+  // Both only cause a new render. The clock's own value may be older than the last check.
+  useNow();
+  useEntitlement();
+  return currentStanding();
+}
+
+export const usePremium = (): boolean => useStanding() === 'premium';

@@ -1,0 +1,1 @@
+export const afterDismissal = (): Promise<void> => Promise.resolve();
