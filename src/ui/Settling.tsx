@@ -37,12 +37,12 @@ export function Settling({ children, ...pose }: Pose & { children: ReactNode }) 
 
   const { tilt, ...box } = pose;
   const start = (!reducesMotion && from) || pose;
-  const between = <T extends number | string>(first: T, last: T) =>
-    progress.interpolate({ inputRange: [0, 1], outputRange: [first, last] as number[] | string[] });
+  const between = (first: number, last: number) =>
+    progress.interpolate({ inputRange: [0, 1], outputRange: [first, last] });
   const transform = [
     { translateX: between(centre(start).x - centre(pose).x, 0) },
     { translateY: between(centre(start).y - centre(pose).y, 0) },
-    { rotate: between(`${start.tilt}deg`, `${tilt}deg`) },
+    { rotate: progress.interpolate({ inputRange: [0, 1], outputRange: [`${start.tilt}deg`, `${tilt}deg`] }) },
     { scale: between(from || reducesMotion ? start.width / pose.width : LIFT, 1) },
   ];
   return (

@@ -29,10 +29,11 @@ const HEIGHTS_TRIED = 14;
 /** How far things may overlap, in the units of their natural sizes. Clothes lap over each other; small things barely do. */
 interface Overlap {
   clothes: number;
+  layer: number;
   things: number;
 }
-const CUT_OUTS: Overlap = { clothes: 15, things: 2 };
-const PRINTS: Overlap = { clothes: 5, things: 2 };
+const CUT_OUTS: Overlap = { clothes: 16, layer: 30, things: 2 };
+const PRINTS: Overlap = { clothes: 5, layer: 8, things: 2 };
 
 const rank = ({ category, isLayer }: Garment) =>
   READING_ORDER.indexOf(isLayer && category === 'top' ? 'outerwear' : category);
@@ -48,6 +49,14 @@ const liesBelow = (row: Row<Garment>) => row.some(each => each.garment.category 
 function lap(above: Row<Garment> | undefined, below: Row<Garment>, overlap: Overlap): number {
   if (!above) return 0;
   return holdsClothing(above) && holdsClothing(below) ? overlap.clothes : overlap.things;
+}
+
+/** A layer slides further under its neighbour than other clothes do. */
+function sideLap(column: Column<Garment>, overlap: Overlap): number {
+  const clothes = column.flat().filter(each => isClothing(each.garment));
+  if (clothes.length === 0) return overlap.things;
+  const most = clothes.every(each => each.garment.isLayer) ? overlap.layer : overlap.clothes;
+  return Math.min(most, columnWidth(column) * 0.3);
 }
 
 function columnHeight(column: Column<Garment>, overlap: Overlap): number {
@@ -84,7 +93,7 @@ function place<G extends Garment>(columns: Column<G>[], overlap: Overlap): Place
   let edge = 0;
   columns.forEach((column, columnIndex) => {
     const width = columnWidth(column);
-    if (columnIndex > 0) edge -= column.some(holdsClothing) ? overlap.clothes : overlap.things;
+    if (columnIndex > 0) edge -= sideLap(column, overlap);
     const spare = height - columnHeight(column, overlap);
     const gap = spare / (column.length + 1);
     const standsOnFloor = column.length === 1 && column.every(liesBelow);

@@ -26,10 +26,10 @@ const petals = (x: number, y: number) =>
   ]
     .map(([dx = 0, dy = 0]) => `M${x + dx - 1} ${y + dy}a1 1 0 1 0 2 0a1 1 0 1 0-2 0`)
     .join('');
-const leaf = (x: number, y: number) => `M${x} ${y}q0-3 3.4-3.4q0 3-3.4 3.4q-2.6 .4-3-2.2q2.600-.2 3 2.200`;
+const leaf = (x: number, y: number) => `M${x} ${y}q0-3 3.4-3.4q0 3-3.4 3.4q-2.6 .4-3-2.2q2.6-.2 3 2.2`;
 
 const PRINTS = {
-  stripes: { size: 12, inks: ['M0 1h12v2.2H0zM0 7h12v2.2H0z', 'M0 4.800h12v.6H0z'] },
+  stripes: { size: 18, inks: ['M0 1h18v1.6H0zm0 4.5h18v1.6H0zm0 4.5h18v1.6H0z', 'M0 14.5h18v1.6H0z'] },
   flowers: { size: 18, inks: [leaf(13, 6) + leaf(4, 15.5), petals(4.5, 4.5) + petals(13.5, 13)] },
 };
 
@@ -58,18 +58,20 @@ export const GarmentDrawing = memo(function GarmentDrawing({ type, colour, width
       />
       <Path d={paths.body} fill={cloth} stroke={tones.line} />
       {paths.inside !== '' && <Path d={paths.inside} fill={sketch.liningColour ?? tones.inside} stroke={tones.line} />}
-      {isFine && paths.lights !== '' && <Path d={paths.lights} fill="#FFF" fillOpacity={tones.lightStrength} />}
+      {isFine && !print && paths.lights !== '' && (
+        <Path d={paths.lights} fill="#FFF" fillOpacity={tones.lightStrength} />
+      )}
       {paths.folds !== '' && (
         <Path
           d={paths.folds}
           fill={tones.fold}
           fillOpacity={tones.foldStrength}
           stroke={tones.fold}
-          strokeWidth={2.2}
-          strokeOpacity={tones.foldStrength / 5}
+          strokeWidth={3}
+          strokeOpacity={tones.foldStrength / 4}
         />
       )}
-      {paths.seams !== '' && <Path d={paths.seams} stroke={tones.line} strokeWidth={0.45} />}
+      {paths.seams !== '' && <Path d={paths.seams} stroke={tones.line} strokeWidth={0.4} />}
       {paths.parts !== '' && <Path d={paths.parts} fill={print ? tones.cloth : cloth} stroke={tones.line} />}
       {paths.trim !== '' && (
         <Path
@@ -108,7 +110,7 @@ export const GarmentDrawing = memo(function GarmentDrawing({ type, colour, width
           </LinearGradient>
         )}
       </Defs>
-      <G fill="none" strokeWidth={0.6} strokeLinejoin="round" strokeLinecap="round">
+      <G fill="none" strokeWidth={0.5} strokeLinejoin="round" strokeLinecap="round">
         {sketch.partner && <G transform={`translate(${sketch.partner.join(' ')})`}>{garment}</G>}
         {garment}
       </G>

@@ -86,7 +86,7 @@ export const drawingOf = once((type): Drawing => {
       body: shape(sketch.body),
       inside: shape(sketch.inside),
       folds: pathOf(folds.map(fold => sliver(fold, 1))),
-      lights: pathOf(folds.map(fold => sliver(fold, -1.3))),
+      lights: pathOf(folds.map(fold => sliver(fold, -1.7))),
       seams: line(sketch.seams),
       parts: shape(sketch.parts),
       stitches: line(sketch.stitches),

@@ -1,5 +1,17 @@
-import { GARMENT_TYPES, type GarmentType } from '../../domain/wardrobe/garments';
+import type { GarmentType } from '../../domain/wardrobe/garments';
 import type { Sketch } from './Sketch';
+import { ACCESSORIES } from './sketches/accessories';
+import { BOTTOMS } from './sketches/bottoms';
+import { DRESSES } from './sketches/dresses';
+import { OUTERWEAR } from './sketches/outerwear';
+import { SHOES } from './sketches/shoes';
+import { TOPS } from './sketches/tops';
 
-const tee: Sketch = { body: '0 3 ~7 3 11 0 ~22 3 31 8 ~41 17 50 33 36 42 29 32 ~27 60 30 88 ~15 91 0 91' };
-export const SKETCHES = Object.fromEntries(GARMENT_TYPES.map(type => [type, tee])) as Record<GarmentType, Sketch>;
+export const SKETCHES: Record<GarmentType, Sketch> = {
+  ...TOPS,
+  ...BOTTOMS,
+  ...DRESSES,
+  ...OUTERWEAR,
+  ...SHOES,
+  ...ACCESSORIES,
+};

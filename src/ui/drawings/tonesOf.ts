@@ -32,10 +32,10 @@ function mix(cloth: string): Tones {
     shaded: deepened(cloth, isDark ? 0.12 : 0.08),
     inside: deepened(cloth, isDark ? 0.35 : 0.2),
     fold: deepened(cloth, 0.5),
-    line: deepened(cloth, isDark ? 0.55 : 0.34),
+    line: deepened(cloth, isDark ? 0.5 : 0.3),
     stitch: isDark ? lightened(cloth, 0.3) : deepened(cloth, 0.28),
-    foldStrength: 0.5 - lightness * 0.32,
-    lightStrength: 0.04 + lightness ** 2 * 0.45,
+    foldStrength: 0.36 - lightness * 0.25,
+    lightStrength: 0.035 + lightness ** 3 * 0.3,
   };
 }
 
