@@ -1,0 +1,36 @@
+const member = (owner: string) =>
+  `ownerId TEXT NOT NULL REFERENCES ${owner}(id) ON DELETE CASCADE, position INTEGER NOT NULL`;
+const MEMBER_END = 'PRIMARY KEY (ownerId, position)) STRICT, WITHOUT ROWID';
+
+/** The statements that lead to each format version, from 1. A released entry never changes. */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  [
+    `CREATE TABLE pieces (
+      id TEXT PRIMARY KEY, name TEXT NOT NULL, category TEXT NOT NULL, type TEXT NOT NULL, colour TEXT,
+      isLayer INTEGER NOT NULL, warmth INTEGER NOT NULL, formality INTEGER NOT NULL, grams INTEGER NOT NULL,
+      wears INTEGER NOT NULL, photo TEXT, confidence REAL, isSample INTEGER NOT NULL, createdAt TEXT NOT NULL) STRICT`,
+    `CREATE TABLE looks (id TEXT PRIMARY KEY, name TEXT, isSample INTEGER NOT NULL, createdAt TEXT NOT NULL) STRICT`,
+    `CREATE TABLE lookPieces (${member('looks')}, pieceId TEXT NOT NULL REFERENCES pieces(id), ${MEMBER_END}`,
+    `CREATE TABLE plans (
+      id TEXT PRIMARY KEY, kind TEXT NOT NULL, title TEXT NOT NULL, occasion TEXT NOT NULL, startDate TEXT NOT NULL,
+      endDate TEXT NOT NULL, note TEXT NOT NULL, expectations TEXT NOT NULL, washDates TEXT NOT NULL,
+      listBuilt INTEGER NOT NULL, declined TEXT NOT NULL, emptyBagGrams INTEGER, bagLimitGrams INTEGER,
+      remind INTEGER NOT NULL, isSample INTEGER NOT NULL, createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL,
+      CHECK (endDate >= startDate)) STRICT`,
+    `CREATE TABLE stops (${member('plans')}, id TEXT NOT NULL, name TEXT NOT NULL, region TEXT, country TEXT,
+      latitude REAL, longitude REAL, timezone TEXT, startDate TEXT NOT NULL, ${MEMBER_END}`,
+    `CREATE TABLE slots (${member('plans')}, id TEXT NOT NULL, kind TEXT NOT NULL, label TEXT, date TEXT NOT NULL,
+      time TEXT, dressCode TEXT, lookId TEXT REFERENCES looks(id), ${MEMBER_END}`,
+    `CREATE TABLE pins (${member('plans')}, pieceId TEXT NOT NULL REFERENCES pieces(id), rule TEXT NOT NULL, ${MEMBER_END}`,
+    `CREATE TABLE packItems (${member('plans')}, id TEXT NOT NULL, pieceId TEXT REFERENCES pieces(id), text TEXT,
+      preset TEXT, manual INTEGER NOT NULL, packed INTEGER NOT NULL, state TEXT NOT NULL, quantity INTEGER,
+      perDay INTEGER NOT NULL, grams INTEGER, worn INTEGER NOT NULL, ${MEMBER_END}`,
+    `CREATE TABLE kits (id TEXT PRIMARY KEY, name TEXT NOT NULL, items TEXT NOT NULL, createdAt TEXT NOT NULL) STRICT`,
+    `CREATE TABLE documents (
+      scope TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL, PRIMARY KEY (scope, key)) STRICT`,
+    'CREATE INDEX lookPiecesByPiece ON lookPieces(pieceId)',
+    'CREATE INDEX slotsByLook ON slots(lookId)',
+    'CREATE INDEX pinsByPiece ON pins(pieceId)',
+    'CREATE INDEX packItemsByPiece ON packItems(pieceId)',
+  ],
+];

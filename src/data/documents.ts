@@ -1,0 +1,61 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { database } from './database/database';
+import { queryClient, STORED } from './queryClient';
+
+/** Small JSON values kept beside the library. Only `account` outlives "Delete all data". */
+export type Scope = 'settings' | 'draft' | 'weather' | 'account';
+type Documents = ReadonlyMap<string, unknown>;
+
+const pathOf = (scope: string, key: string) => `${scope}/${key}`;
+
+export const documentsQuery = queryOptions({
+  queryKey: ['documents'],
+  queryFn: async (): Promise<Documents> => {
+    const rows = await database().selectFrom('documents').selectAll().execute();
+    return new Map(rows.map(row => [pathOf(row.scope, row.key), JSON.parse(row.value)]));
+  },
+  ...STORED,
+});
+
+const current = (): Documents => queryClient.getQueryData(documentsQuery.queryKey) ?? new Map();
+
+function show(path: string, value: unknown): void {
+  const next = new Map(current());
+  if (value === null) next.delete(path);
+  else next.set(path, value);
+  queryClient.setQueryData(documentsQuery.queryKey, next);
+}
+
+export function readDocument<T>(scope: Scope, key: string): T | null {
+  return (current().get(pathOf(scope, key)) ?? null) as T | null;
+}
+
+export function listDocuments(scope: Scope): [key: string, value: unknown][] {
+  const prefix = pathOf(scope, '');
+  return [...current()]
+    .filter(([path]) => path.startsWith(prefix))
+    .map(([path, value]) => [path.slice(prefix.length), value]);
+}
+
+export function useDocument<T>(scope: Scope, key: string): T | null {
+  const select = (documents: Documents) => (documents.get(pathOf(scope, key)) ?? null) as T | null;
+  return useQuery({ ...documentsQuery, select }, queryClient).data ?? null;
+}
+
+/** Null removes the document. The value shows at once and stays until the app closes; the result says if it was stored. */
+export async function writeDocument(scope: Scope, key: string, value: unknown): Promise<boolean> {
+  if (value === null && readDocument(scope, key) === null) return true;
+  show(pathOf(scope, key), value);
+  try {
+    if (value === null)
+      await database().deleteFrom('documents').where('scope', '=', scope).where('key', '=', key).execute();
+    else
+      await database()
+        .replaceInto('documents')
+        .values({ scope, key, value: JSON.stringify(value) })
+        .execute();
+    return true;
+  } catch {
+    return false;
+  }
+}

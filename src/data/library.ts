@@ -1,0 +1,78 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { agreeOn, applyChange, type Change, changeBetween, EMPTY_LIBRARY } from '../domain/change';
+import type { Library, Plan, Stamp } from '../domain/model';
+import { newId } from '../platform/newId';
+import { database } from './database/database';
+import { readLibrary } from './database/readLibrary';
+import { writeLibrary } from './database/writeLibrary';
+import { queryClient, STORED } from './queryClient';
+
+export const libraryQuery = queryOptions({ queryKey: ['library'], queryFn: () => readLibrary(database()), ...STORED });
+
+export function currentLibrary(): Library {
+  return queryClient.getQueryData(libraryQuery.queryKey) ?? EMPTY_LIBRARY;
+}
+
+/** Renders again only when the selected value changes identity. */
+export function useLibrary<T>(select: (library: Library) => T): T {
+  return useQuery({ ...libraryQuery, select }, queryClient).data as T;
+}
+
+export const usePieces = (): Library['pieces'] => useLibrary(library => library.pieces);
+export const useLooks = (): Library['looks'] => useLibrary(library => library.looks);
+export const usePlans = (): Library['plans'] => useLibrary(library => library.plans);
+export const usePlan = (id: string): Plan | undefined => useLibrary(library => library.plans.get(id));
+
+export type MakeChange = (library: Library, stamp: Stamp) => Change;
+export type SaveFailure = 'diskFull' | 'failed';
+export type Outcome =
+  { ok: true; before: Library; after: Library } | { ok: false; reason: SaveFailure; error: unknown };
+type Failed = Extract<Outcome, { ok: false }>;
+
+let writes: Promise<unknown> = Promise.resolve();
+let lastFailure: Failed | null = null;
+let unwritten = 0;
+
+export function failureReason(error: unknown): SaveFailure {
+  return /SQLITE_FULL|disk is full|quota/i.test(String(error)) ? 'diskFull' : 'failed';
+}
+
+/** Shows a change at once, then writes it in one transaction. If that fails, the screens go back to what is stored. */
+export function commit(make: MakeChange): Promise<Outcome> {
+  const before = currentLibrary();
+  const after = applyChange(before, make(before, { newId, now: new Date().toISOString() }));
+  const failureWhenMade = lastFailure;
+  queryClient.setQueryData(libraryQuery.queryKey, after);
+  unwritten++;
+
+  const outcome = writes.then(async (): Promise<Outcome> => {
+    try {
+      // This change was built on one that has since been rolled back.
+      if (lastFailure && lastFailure !== failureWhenMade) return lastFailure;
+      await database()
+        .transaction()
+        .execute(transaction => writeLibrary(transaction, before, after));
+      return { ok: true, before, after };
+    } catch (error) {
+      queryClient.setQueryData(libraryQuery.queryKey, before);
+      return (lastFailure = { ok: false, reason: failureReason(error), error });
+    } finally {
+      unwritten--;
+    }
+  });
+  writes = outcome;
+  return outcome;
+}
+
+export const hasUnwrittenChanges = (): boolean => unwritten > 0;
+
+/** Resolves once every change made so far is stored or rolled back. */
+export const whenWritten = (): Promise<unknown> => writes;
+
+export type Done = Pick<Extract<Outcome, { ok: true }>, 'before' | 'after'>;
+
+/** The change that takes a commit back, or null once something it touched has changed again. */
+export function undoOf({ before, after }: Done, library: Library): Change | null {
+  const inverse = changeBetween(after, before);
+  return agreeOn(inverse, after, library) ? inverse : null;
+}

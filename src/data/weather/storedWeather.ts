@@ -1,0 +1,40 @@
+import type { TypicalWeather } from '../../../contract/weather';
+import { addDays, daysBetween, type IsoDate } from '../../domain/dates';
+import type { Plan, Position } from '../../domain/model';
+import { isActive } from '../../domain/plans/planOrder';
+import type { StoredForecast, WeatherSources } from '../../domain/weather/planWeather';
+import { listDocuments, readDocument, writeDocument } from '../documents';
+
+export type WeatherKind = 'forecast' | 'typical';
+
+/** By coordinates, not by plan: a new destination can never show the old one's weather. */
+export const weatherKey = (kind: WeatherKind, { latitude, longitude }: Position): string =>
+  `${kind}/${latitude},${longitude}`;
+
+export const storedWeather: WeatherSources = {
+  forecast: position => readDocument<StoredForecast>('weather', weatherKey('forecast', position)),
+  typical(position, date) {
+    const year = readDocument<TypicalWeather>('weather', weatherKey('typical', position));
+    // The backend counts the days of a leap year.
+    const day = daysBetween('2000-01-01', `2000${date.slice(4)}`);
+    return (
+      year && {
+        high: year.high[day] ?? null,
+        low: year.low[day] ?? null,
+        rainChance: year.wetChance[day] ?? null,
+        code: null,
+      }
+    );
+  },
+};
+
+/** Forgets the weather of places that no active plan visits. */
+export async function pruneWeather(plans: Iterable<Plan>, today: IsoDate): Promise<void> {
+  const positions = [...plans]
+    .filter(plan => isActive(plan, addDays(today, -1)))
+    .flatMap(plan => plan.stops.flatMap(stop => stop.position ?? []));
+  const wanted = new Set(
+    positions.flatMap(position => [weatherKey('forecast', position), weatherKey('typical', position)]),
+  );
+  for (const [key] of listDocuments('weather')) if (!wanted.has(key)) await writeDocument('weather', key, null);
+}

@@ -1,0 +1,93 @@
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { type IsoDate, localDate } from '../../domain/dates';
+import type { Plan, Position } from '../../domain/model';
+import { needsRefresh, type PlanDay, planWeather, type PlanWeather } from '../../domain/weather/planWeather';
+import { reportError } from '../../platform/monitoring';
+import { useOnline } from '../../platform/online';
+import { useNow } from '../clock';
+import { documentsQuery, readDocument } from '../documents';
+import { queryClient } from '../queryClient';
+import { storedWeather, weatherKey, type WeatherKind } from './storedWeather';
+
+function weatherVersion(position: Position | null): string {
+  if (!position) return '';
+  return `${storedWeather.forecast(position)?.fetchedAt} ${readDocument('weather', weatherKey('typical', position)) !== null}`;
+}
+
+/** The weather that is stored for a plan. It fetches nothing. */
+export function usePlanWeather({ startDate, endDate, stops, expectations }: Plan): PlanWeather {
+  const now = useNow();
+  const version = useQuery(
+    { ...documentsQuery, select: () => stops.map(stop => weatherVersion(stop.position)).join() },
+    queryClient,
+  ).data;
+  return useMemo(
+    () =>
+      planWeather({ startDate, endDate, stops, expectations }, storedWeather, new Date(now), localDate(new Date(now))),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `storedWeather` reads what `version` stands for
+    [startDate, endDate, stops, expectations, now, version],
+  );
+}
+
+function byPlace(days: PlanDay[], reach: PlanDay['reach']): [Position, IsoDate[]][] {
+  const places = new Map<string, [Position, IsoDate[]]>();
+  for (const { date, stop, ...day } of days) {
+    if (day.reach !== reach || !stop?.position) continue;
+    const key = weatherKey('forecast', stop.position);
+    places.set(key, [stop.position, [...(places.get(key)?.[1] ?? []), date]]);
+  }
+  return [...places.values()];
+}
+
+async function load(kind: WeatherKind, position: Position): Promise<null> {
+  try {
+    await (await import('./fetchWeather')).fetchWeather(kind, position);
+    return null;
+  } catch (error) {
+    if (kind === 'forecast') reportError('forecast-failed', error);
+    throw error;
+  }
+}
+
+export type Refresh = 'idle' | 'loading' | 'offline' | 'failed';
+
+/** Fetches what is stale or missing: when a screen opens, the dates or places change, or the network returns. */
+export function useWeatherRefresh({ days }: PlanWeather): Refresh {
+  const online = useOnline();
+  const now = useNow();
+  const stale = byPlace(days, 'within').filter(([position, dates]) =>
+    needsRefresh(storedWeather.forecast(position), dates, now),
+  );
+  const far = byPlace(days, 'beyond').filter(
+    ([position, dates]) => !storedWeather.typical(position, dates[0] as IsoDate),
+  );
+
+  const forecasts = useQueries(
+    {
+      queries: stale.map(([position, dates]) => ({
+        queryKey: ['forecast', position, dates.at(-1), now],
+        queryFn: () => load('forecast', position),
+        enabled: online,
+      })),
+    },
+    queryClient,
+  );
+  // A place's first request may outlast the backend's patience while it reads the archive.
+  useQueries(
+    {
+      queries: far.map(([position]) => ({
+        queryKey: ['typical', position],
+        queryFn: () => load('typical', position),
+        enabled: online,
+        retry: 2,
+        retryDelay: 4000,
+      })),
+    },
+    queryClient,
+  );
+
+  if (!online) return 'offline';
+  if (forecasts.some(query => query.isFetching)) return 'loading';
+  return forecasts.some(query => query.isError) ? 'failed' : 'idle';
+}

@@ -1,0 +1,15 @@
+export const LANGUAGES = ['en', 'de', 'fr', 'it'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export interface Settings {
+  unit: 'C' | 'F';
+  weightUnit: 'kg' | 'lb';
+  language: Language | 'system';
+}
+
+const FAHRENHEIT_COUNTRIES = ['US', 'BS', 'BZ', 'KY', 'PR', 'PW', 'GU', 'VI', 'AS', 'MP', 'FM', 'MH', 'LR'];
+
+export function defaultSettings(country: string | null): Settings {
+  const imperial = country !== null && FAHRENHEIT_COUNTRIES.includes(country);
+  return { unit: imperial ? 'F' : 'C', weightUnit: imperial ? 'lb' : 'kg', language: 'system' };
+}

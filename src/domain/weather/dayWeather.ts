@@ -1,0 +1,30 @@
+import type { Feel, Slot } from '../model';
+
+/** One day's weather in °C. Any figure may be unknown. */
+export interface DayWeather {
+  /** Always said next to the figures, unless it is the forecast. */
+  source: 'forecast' | 'expected' | 'typical';
+  high: number | null;
+  low: number | null;
+  rainChance: number | null;
+  /** WMO weather code; forecasts only. */
+  code: number | null;
+  /** The user's own word, shown in place of figures; expected weather only. */
+  feel: Feel | null;
+}
+
+/** Weather by date. A day with no entry has no known weather. */
+export type WeatherByDate = ReadonlyMap<string, DayWeather>;
+
+const EVENING = '18:00';
+const WET_FROM = 60;
+
+/** The temperature to dress for: evenings are judged by the day's low. */
+export function slotTemperature(slot: Pick<Slot, 'time'>, weather: DayWeather | undefined): number | null {
+  if (!weather) return null;
+  return slot.time !== null && slot.time >= EVENING ? weather.low : weather.high;
+}
+
+export function isWet(weather: DayWeather | undefined): boolean {
+  return (weather?.rainChance ?? 0) >= WET_FROM;
+}

@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+import { defaultSettings, type Language, LANGUAGES, type Settings } from '../domain/settings';
+import { announceLanguage, deviceLocale } from '../platform/deviceLocale';
+import type { Texts } from './defineText';
+import { createFormat, type Format } from './format';
+
+interface Locale {
+  language: Language;
+  format: Format;
+  key: string;
+}
+
+function localeFor(settings: Settings): Locale {
+  const { languages, country, hour12 } = deviceLocale();
+  const wanted = settings.language === 'system' ? languages : [settings.language];
+  const language = wanted.find((code): code is Language => LANGUAGES.includes(code as Language)) ?? 'en';
+  const style = { ...settings, language, locale: country ? `${language}-${country}` : language, country, hour12 };
+  return { language, format: createFormat(style), key: JSON.stringify(style) };
+}
+
+const useLocale = create<Locale>(() => localeFor(defaultSettings(null)));
+
+export function applyLocale(settings: Settings): void {
+  const locale = localeFor(settings);
+  announceLanguage(locale.language);
+  if (locale.key !== useLocale.getState().key) useLocale.setState(locale);
+}
+
+export const useLanguage = (): Language => useLocale(locale => locale.language);
+export const useText = <T>(texts: Texts<T>): T => texts[useLanguage()];
+export const useFormat = (): Format => useLocale(locale => locale.format);
+
+/** For code outside components. */
+export const currentText = <T>(texts: Texts<T>): T => texts[useLocale.getState().language];
+export const currentFormat = (): Format => useLocale.getState().format;

@@ -1,0 +1,22 @@
+// After a reload, the old page lets go within this time.
+const HANDOVER_MS = 600;
+
+let claimed: Promise<void> | undefined;
+
+/** Resolves once this is the only tab with the database, which cannot be shared. Until then it waits in line. */
+export function claimApp(onBusy: () => void): Promise<void> {
+  return (claimed ??= new Promise((resolve, reject) => {
+    const timer = setTimeout(onBusy, HANDOVER_MS);
+    navigator.locks
+      .request('database', () => {
+        clearTimeout(timer);
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch(reject);
+  }));
+}
+
+export function holdClosingWhile(isBusy: () => boolean): void {
+  addEventListener('beforeunload', event => isBusy() && event.preventDefault());
+}

@@ -1,0 +1,4 @@
+export function lightHaptic(): void {
+  // Safari has no vibration.
+  navigator.vibrate?.(8);
+}

@@ -1,0 +1,2 @@
+/** Phones turn keys into presses themselves. */
+export const pressOnSpace: (press: () => void) => object = () => ({});

@@ -1,0 +1,17 @@
+import { Toaster } from 'burnt/web';
+import { flushSync } from 'react-dom';
+import { createRoot } from 'react-dom/client';
+
+export { toast } from 'burnt';
+
+// Mounted with the first toast, to keep it out of start-up. At the top, it covers no tab bar.
+const root = createRoot(document.body.appendChild(document.createElement('div')));
+flushSync(() =>
+  root.render(
+    <Toaster
+      position="top-center"
+      theme="system"
+      toastOptions={{ style: { fontFamily: 'InstrumentSans-Medium', pointerEvents: 'none' } }}
+    />,
+  ),
+);

@@ -1,0 +1,46 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { memo, type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PlansScreen } from '../features/plans/PlansScreen';
+import type { ScreenProps, Tab } from '../features/routes';
+import { onSystemBack } from '../platform/systemBack';
+import { box } from '../ui/layout';
+import { CrashBoundary } from './CrashBoundary';
+import { TABS } from './screens';
+import { TabBar } from './TabBar';
+
+const TabContent = memo(function TabContent({ tab }: { tab: Tab }) {
+  const Content = tab === 'plans' ? PlansScreen : TABS[tab];
+  return (
+    <CrashBoundary>
+      <Content />
+    </CrashBoundary>
+  );
+});
+
+/** The three tabs. One that has been visited stays mounted, and so keeps its filter and scroll position. */
+export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactElement {
+  const current = route.params?.tab ?? 'plans';
+  const [visited, setVisited] = useState([current]);
+  if (!visited.includes(current)) setVisited([...visited, current]);
+
+  useFocusEffect(
+    useCallback(
+      () => (current === 'plans' ? undefined : onSystemBack(() => navigation.setParams({ tab: 'plans' }))),
+      [current, navigation],
+    ),
+  );
+
+  return (
+    <View style={box.fill}>
+      {visited.map(tab => (
+        <View key={tab} aria-hidden={tab !== current} style={tab === current ? box.fill : styles.hidden}>
+          <TabContent tab={tab} />
+        </View>
+      ))}
+      <TabBar current={current} onChange={tab => navigation.setParams({ tab })} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

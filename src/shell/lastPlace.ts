@@ -1,0 +1,22 @@
+import type { InitialState, NavigationState } from '@react-navigation/native';
+import { readDocument, writeDocument } from '../data/documents';
+import { HAS_ADDRESS_BAR } from '../platform/systemBack';
+
+interface LastPlace {
+  routes: { name: string; params?: object }[];
+  at: number;
+}
+
+const KEPT_MS = 30 * 60_000;
+
+/** Android may end the app while the camera is open; the user then comes back to the screen they left. */
+export function rememberPlace(state: NavigationState | undefined): void {
+  if (HAS_ADDRESS_BAR || !state) return;
+  const routes = state.routes.filter(({ name }) => name !== 'Paywall').map(({ name, params }) => ({ name, params }));
+  void writeDocument('draft', 'place', { routes, at: Date.now() } satisfies LastPlace);
+}
+
+export function lastPlace(): InitialState | undefined {
+  const place = readDocument<LastPlace>('draft', 'place');
+  return place && Date.now() - place.at < KEPT_MS ? { routes: place.routes } : undefined;
+}

@@ -1,0 +1,44 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { Routes } from '../features/routes';
+import { HAS_ADDRESS_BAR } from '../platform/systemBack';
+
+export const linking: LinkingOptions<Routes> = {
+  enabled: HAS_ADDRESS_BAR,
+  prefixes: [],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: { path: ':tab?', parse: { tab: tab => (tab === 'wardrobe' || tab === 'settings' ? tab : 'plans') } },
+      PlanEditor: 'plans/edit',
+      PlanDetail: 'plans/:planId',
+      Arrange: 'plans/:planId/arrange',
+      LookBuilder: 'plans/:planId/looks/:slotId',
+      PlanForMe: 'plans/:planId/plan-for-me',
+      LightenBag: 'plans/:planId/lighten',
+      Packing: 'plans/:planId/packing',
+      ShareCard: 'plans/:planId/card',
+      SavedLooks: 'looks',
+      PieceEditor: 'pieces/edit',
+      ReviewPieces: 'pieces/review',
+      AddBasics: 'pieces/basics',
+      Paywall: 'premium',
+      Privacy: 'privacy',
+      Terms: 'terms',
+      Backup: 'backup',
+    },
+  },
+  /** After a reload, puts beneath the screen what Back should lead to. */
+  getStateFromPath(path, options) {
+    const state = getStateFromPath(path, options);
+    const top = state?.routes.at(-1);
+    if (!top || top.name === 'Home') return state;
+    const { planId } = (top.params ?? {}) as { planId?: string };
+    const tab = /^\/?(pieces|looks)/.test(path)
+      ? 'wardrobe'
+      : /^\/?(backup|privacy|terms)/.test(path)
+        ? 'settings'
+        : undefined;
+    const plan = planId && top.name !== 'PlanDetail' ? [{ name: 'PlanDetail', params: { planId } }] : [];
+    return { routes: [{ name: 'Home', params: tab && { tab } }, ...plan, top] };
+  },
+};

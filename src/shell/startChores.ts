@@ -1,0 +1,26 @@
+import { today } from '../data/clock';
+import { currentLibrary } from '../data/library';
+import { currentSettings } from '../data/settings';
+import { pruneWeather } from '../data/weather/storedWeather';
+import { applyLocale } from '../i18n/locale';
+import { onForegroundChange } from '../platform/foreground';
+import { startMonitoring } from '../platform/monitoring';
+import { SCREENS, TABS } from './screens';
+
+async function preloadScreens(): Promise<void> {
+  for (const screen of [...Object.values(TABS), ...Object.values(SCREENS)]) {
+    // Dragging brings a large library that few visits need.
+    if (screen === SCREENS.Arrange) continue;
+    // A screen that fails here is loaded again, and reported, when it is opened.
+    await screen.preload().catch(() => {});
+    await new Promise<void>(resume => setTimeout(resume));
+  }
+}
+
+export function startChores(): () => void {
+  startMonitoring();
+  void preloadScreens();
+  void pruneWeather(currentLibrary().plans.values(), today());
+  const stops = [onForegroundChange(() => applyLocale(currentSettings()))];
+  return () => stops.forEach(stop => stop());
+}

@@ -1,0 +1,93 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { box } from './layout';
+import { Text } from './Text';
+import { TARGET, useColours } from './theme';
+import { Touchable } from './Touchable';
+
+export interface Choice<T> {
+  value: T;
+  title: string;
+  icon?: LucideIcon;
+}
+
+interface ChipProps extends Omit<Choice<unknown>, 'value'> {
+  selected?: boolean;
+  role?: 'radio' | 'checkbox' | 'button';
+  label?: string;
+  onPress: () => unknown;
+}
+
+export function Chip({ title, icon, selected = false, role = 'button', ...rest }: ChipProps): ReactElement {
+  const colours = useColours();
+  const tone = selected ? 'page' : 'ink';
+  return (
+    <Touchable role={role} aria-checked={role === 'button' ? undefined : selected} style={styles.target} {...rest}>
+      <View style={[styles.chip, { backgroundColor: selected ? colours.ink : colours.cloth }]}>
+        {icon && <Icon of={icon} size={16} tone={tone} />}
+        <Text variant="small" font="medium" tone={tone} style={box.shrink}>
+          {title}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface Props<T> {
+  label: string;
+  choices: readonly Choice<T>[];
+  value: T;
+  onChange: (value: T) => unknown;
+  /** Scrolls on one line from edge to edge, with this padding, instead of wrapping. */
+  scrollInset?: number;
+}
+
+/** One choice among several. */
+export function Chips<T>({ label, choices, value, onChange, scrollInset }: Props<T>): ReactElement {
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={scrollInset === undefined ? box.wrap : [styles.line, { paddingHorizontal: scrollInset }]}
+    >
+      {choices.map(choice => (
+        <Chip
+          key={String(choice.value)}
+          role="radio"
+          title={choice.title}
+          icon={choice.icon}
+          selected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </View>
+  );
+  if (scrollInset === undefined) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      {group}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET, maxWidth: '100%', justifyContent: 'center', borderRadius: 24 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    borderRadius: 24,
+  },
+  line: { flexDirection: 'row', gap: 6 },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+});

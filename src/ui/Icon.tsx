@@ -1,0 +1,16 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
+import { type Tone, useColours } from './theme';
+
+interface Props {
+  of: LucideIcon;
+  size?: number;
+  tone?: Tone;
+  stroke?: number;
+}
+
+export const Icon = memo(function Icon({ of: Drawing, size = 20, tone = 'ink', stroke = 1.75 }: Props) {
+  return <Drawing aria-hidden size={size} color={useColours()[tone]} strokeWidth={stroke} style={KEEP_SIZE} />;
+});
+
+const KEEP_SIZE = { flexShrink: 0 };

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Row, type RowProps } from './Row';
+import { Sheet } from './Sheet';
+
+export type MenuItem = Pick<RowProps, 'title' | 'detail' | 'icon' | 'tone' | 'onPress'>;
+
+interface Props {
+  title: string;
+  /** False entries are left out. */
+  items: (MenuItem | false)[];
+  onClose: () => void;
+}
+
+/** A sheet of actions that closes when one is chosen. */
+export function Menu({ title, items, onClose }: Props): ReactElement {
+  const choose = (item: MenuItem) => {
+    onClose();
+    item.onPress();
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>{items.map(item => item && <Row key={item.title} {...item} onPress={() => choose(item)} />)}</View>
+    </Sheet>
+  );
+}

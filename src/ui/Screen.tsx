@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { box, type Measure, useLayout } from './layout';
+import { useColours } from './theme';
+
+/** The frame of every screen: clear of the status bar, and above the keyboard. */
+export function Screen({ children, underStatusBar }: { children: ReactNode; underStatusBar?: boolean }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[box.fill, { backgroundColor: useColours().page, paddingTop: underStatusBar ? 0 : top }]}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Scrolling content between the gutters, spaced as a form. */
+export function Body({
+  measure,
+  contentContainerStyle,
+  ...rest
+}: ScrollViewProps & { measure?: Measure }): ReactElement {
+  const { side } = useLayout(measure);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        box.form,
+        { paddingHorizontal: side, paddingTop: 8, paddingBottom: 32 + bottom },
+        contentContainerStyle,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+/** A row of actions that stays under the thumb, clear of the home bar. */
+export function BottomBar({ children, line }: { children: ReactNode; line?: boolean }): ReactElement {
+  const colours = useColours();
+  const { side, largeText } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.bar,
+        !largeText && box.row,
+        { paddingHorizontal: side, paddingBottom: Math.max(bottom, 12) },
+        line && { borderTopWidth: 1, borderColor: colours.line },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { gap: 8, paddingTop: 10, justifyContent: 'center' } });

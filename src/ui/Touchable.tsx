@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { pressOnSpace } from '../platform/spaceKey';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+  onPress: () => unknown;
+  /** For screen readers, where the text inside does not say enough. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Everything that can be tapped: it has a role, shows the press and works by keyboard. */
+export function Touchable({ onPress, label, role = 'button', style, disabled, ...rest }: TouchableProps): ReactElement {
+  const press = () => void onPress();
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...(role !== 'button' && !disabled && pressOnSpace(press))}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
