@@ -16,10 +16,17 @@ async function freePort(): Promise<number> {
 
 /** Starts the real backend as its own process, with an empty data folder. */
 export async function startServer(settings: { OPEN_METEO_URL: string } & Record<string, string>) {
-  const port = settings.PORT ?? String(await freePort());
+  const port = settings.PORT || String(await freePort());
   const url = `http://127.0.0.1:${port}`;
   const dataDir = await mkdtemp(join(tmpdir(), 'trip-outfit-planner-'));
-  const env = { WEB_DIR: process.env.WEB_DIR, ...settings, HOST: '127.0.0.1', PORT: port, DATA_DIR: dataDir };
+  const env = {
+    WEB_DIR: process.env.WEB_DIR,
+    RATE_LIMIT: '1000000',
+    ...settings,
+    HOST: '127.0.0.1',
+    PORT: port,
+    DATA_DIR: dataDir,
+  };
   const server = spawn(process.execPath, ['server/main.ts'], { env, stdio: ['ignore', 'ignore', 'inherit'] });
   const exited = once(server, 'exit');
 
