@@ -1,0 +1,5 @@
+<resources>
+    <color name="page">#12141C</color>
+    <color name="thread">#A3B1FF</color>
+    <bool name="light_theme">false</bool>
+</resources>

@@ -1,0 +1,18 @@
+// For Metro and Jest. The web build doesn't use Babel.
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    './scripts/phone/importIconsSingly.cjs',
+    // zod and others use syntax that the preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    '@babel/plugin-transform-class-static-block',
+    'react-native-worklets/plugin',
+  ],
+  overrides: [
+    {
+      // A function, since Metro also loads this file with no file name, which a pattern refuses.
+      test: file => /platform[\\/]buildSettings\.ts$/.test(file),
+      plugins: ['./scripts/phone/inlineBuildSettings.cjs'],
+    },
+  ],
+};

@@ -1,0 +1,24 @@
+// Makes the release bundles as Xcode and Gradle do, with Metro and then Hermes' compiler. Needs no SDK.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+
+const HERMESC = { darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe' };
+const hermesc = join('node_modules/hermes-compiler/hermesc', HERMESC[process.platform]);
+const folder = '.cache/phone';
+const env = { BACKEND_URL: 'https://backend.invalid', ...process.env };
+const run = (command, ...args) => execFileSync(command, args, { env, stdio: ['ignore', 'ignore', 'inherit'] });
+
+mkdirSync(folder, { recursive: true });
+for (const platform of process.argv.length > 2 ? process.argv.slice(2) : ['ios', 'android']) {
+  const [script, bytecode] = ['js', 'hbc'].map(extension => join(folder, `${platform}.${extension}`));
+  const release = ['--entry-file=index.js', '--dev=false', '--minify=false', `--platform=${platform}`];
+  const outputs = [
+    `--bundle-output=${script}`,
+    `--sourcemap-output=${script}.map`,
+    `--assets-dest=${folder}/${platform}`,
+  ];
+  run('react-native', 'bundle', ...release, ...outputs);
+  run(hermesc, '-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecode, script);
+  console.log(`${platform}: ${(statSync(bytecode).size / 1e6).toFixed(2)} MB of Hermes bytecode`);
+}
