@@ -1,0 +1,4 @@
+import { buildWeb } from './buildWeb.js';
+
+await buildWeb();
+await import('../server/main.ts');
