@@ -12,7 +12,7 @@ try {
   const app = await createApp(settings);
   const address = await listen(app, settings);
   closeWithGrace({ delay: SHUTDOWN_MS, logger: false }, async ({ err, signal }) => {
-    if (err) app.report(err);
+    if (err) app.reportError(err);
     app.log.info({ signal }, 'shutting down');
     await app.close();
   });

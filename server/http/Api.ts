@@ -19,6 +19,6 @@ export type Api = FastifyInstance<
 declare module 'fastify' {
   interface FastifyInstance {
     /** Logs a fault and sends it to Sentry: its type, code and stack, never its message. */
-    report(error: unknown): void;
+    reportError(error: unknown): void;
   }
 }

@@ -25,6 +25,6 @@ function explain(error: FastifyError, request: FastifyRequest): HttpError {
     const code = String(STATUS_CODES[error.statusCode]).toLowerCase().replaceAll(' ', '_');
     return new HttpError(error.statusCode, code, error.message);
   }
-  request.server.report(error);
+  request.server.reportError(error);
   return new HttpError(500, 'internal_error', 'Something went wrong on the server. Try again.');
 }

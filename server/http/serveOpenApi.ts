@@ -6,7 +6,11 @@ import type { Api } from './Api.ts';
 /** Describes every route that is registered after it. */
 export async function serveOpenApi(app: Api): Promise<void> {
   await app.register(swagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'Trip Outfit Planner', version: manifest.version } },
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Trip Outfit Planner', version: manifest.version },
+      components: { securitySchemes: { installSecret: { type: 'http', scheme: 'bearer' } } },
+    },
     transform: jsonSchemaTransform,
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());

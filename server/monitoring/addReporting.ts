@@ -4,7 +4,7 @@ import { describeError } from './describeError.ts';
 
 export async function addReporting(app: Api, { sentryDsn, production }: Settings): Promise<void> {
   const sentry = sentryDsn ? (await import('./startSentry.ts')).startSentry(sentryDsn, production) : undefined;
-  app.decorate('report', (error: unknown) => {
+  app.decorate('reportError', (error: unknown) => {
     app.log.error({ err: error }, 'fault');
     sentry?.send(describeError(error));
   });

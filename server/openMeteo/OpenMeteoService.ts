@@ -59,7 +59,7 @@ export class OpenMeteoService {
     }
     this.#backoff.failed(url);
     const error = new UpstreamError(this.#name, fault);
-    this.#app.report(error);
+    this.#app.reportError(error);
     throw error;
   }
 }

@@ -35,7 +35,7 @@ export class WeatherCache<Value> {
   constructor(app: Api, database: Database, source: WeatherSource<Value>) {
     this.#app = app;
     this.#source = source;
-    this.#table = new WeatherTable(database, source.kind, app.report);
+    this.#table = new WeatherTable(database, source.kind, app.reportError);
     this.#memory = new LRUCache({ max: source.placesInMemory });
     const sweep = () => this.#table.forgetBefore(Date.now() - source.keepMs);
     const sweeper = setInterval(sweep, SWEEP_EVERY_MS).unref();
@@ -62,7 +62,7 @@ export class WeatherCache<Value> {
     const started = performance.now();
     await this.#readStored(position);
     const refresh = this.#refresh(position)
-      .catch(error => error instanceof UpstreamError || this.#app.report(error))
+      .catch(error => error instanceof UpstreamError || this.#app.reportError(error))
       .finally(() => this.#underWay.delete(position));
     const wait = (this.#usable(position) ? WAIT_MS.withStale : WAIT_MS.withNothing) - (performance.now() - started);
     await pTimeout(refresh, { milliseconds: Math.max(wait, 1), message: false });
