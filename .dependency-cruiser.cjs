@@ -44,7 +44,7 @@ module.exports = {
       { path: '^src/features/[^/]+/', pathNot: '^src/features/($1|shared)/' },
     ),
     rule('contract-needs-only-zod', { path: '^contract/' }, { path: '^node_modules/', pathNot: packages(['zod']) }),
-    rule('domain-has-no-react', { path: '^src/domain/' }, { path: '^node_modules/(@[^/]+/)?[^/]*react' }),
+    rule('domain-has-no-react', { path: '^src/domain/' }, { path: '^node_modules/[^/]*/?react' }),
     rule(
       'only-platform-uses-the-device',
       { path: '^src/', pathNot: '^src/platform/' },

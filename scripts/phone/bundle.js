@@ -12,7 +12,13 @@ const run = (command, ...args) => execFileSync(command, args, { env, stdio: ['ig
 mkdirSync(folder, { recursive: true });
 for (const platform of process.argv.length > 2 ? process.argv.slice(2) : ['ios', 'android']) {
   const [script, bytecode] = ['js', 'hbc'].map(extension => join(folder, `${platform}.${extension}`));
-  const release = ['--entry-file=index.js', '--dev=false', '--minify=false', `--platform=${platform}`];
+  const release = [
+    '--entry-file=index.js',
+    '--dev=false',
+    '--minify=false',
+    '--max-workers=2',
+    `--platform=${platform}`,
+  ];
   const outputs = [
     `--bundle-output=${script}`,
     `--sourcemap-output=${script}.map`,
