@@ -1,15 +1,37 @@
 import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 import app from './package.json' with { type: 'json' };
 
 const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // React Native libraries publish JSX in plain .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
+/** The photo model, its runtime and the HEIC decoder are over this, so only people who use them download them. */
+const FETCH_AHEAD_BYTES = 1_200_000;
+
+const serviceWorker = VitePWA({
+  strategies: 'injectManifest',
+  srcDir: resolve('web'),
+  filename: 'sw.ts',
+  injectRegister: false,
+  manifest: false,
+  injectManifest: {
+    rollupFormat: 'iife',
+    globPatterns: ['index.html', 'icon.svg', 'assets/*.{js,mjs,css,woff2,wasm,png}'],
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+    manifestTransforms: [
+      files => ({
+        manifest: files.filter(({ url, size }) => size < FETCH_AHEAD_BYTES || url.startsWith('assets/index-')),
+      }),
+    ],
+  },
+});
+
 export default defineConfig(({ mode }) => ({
   root: 'web',
-  plugins: [react()],
+  plugins: [react(), serviceWorker],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode === 'development'),

@@ -16,6 +16,8 @@
     <meta name="sentry-dsn" content="" />
     <title>Trip Outfit Planner</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-180.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="./fonts.css" />
     <link rel="stylesheet" href="./page.css" />
     <script type="module" src="./main.tsx"></script>

@@ -1,0 +1,18 @@
+// Long enough for the first screen and its photos to have the network to themselves.
+const QUIET_MS = 2000;
+
+/** Stores the app for starts with no network, and asks the browser never to clear the user's data to make room. */
+export function keepForOffline(): void {
+  // Both are missing on a page that isn't served over https or from localhost.
+  if (!isSecureContext) return;
+
+  if (import.meta.env.PROD) {
+    const register = () => navigator.serviceWorker?.register('/sw.js').catch(() => {});
+    addEventListener('load', () => setTimeout(register, QUIET_MS));
+  }
+
+  // Firefox puts the question to the user, so it waits until they do something.
+  for (const use of ['pointerup', 'keyup']) {
+    addEventListener(use, () => void navigator.storage.persist(), { once: true, capture: true });
+  }
+}
