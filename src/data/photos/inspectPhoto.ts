@@ -1,0 +1,30 @@
+import { type ImageMeta, imageMeta } from 'image-meta';
+import { images } from '../../platform/images';
+import type { PickedFile } from '../../platform/Picture';
+import { PHOTO_LIMITS, refused, type Refused } from './photoOutcomes';
+
+/** Enough for nearly every header. Portrait photos can put megabytes of depth map before theirs. */
+const USUAL_HEADER_BYTES = 128 * 1024;
+
+export interface Inspected {
+  ok: true;
+  /** The same for the same file, whatever it is called. */
+  fingerprint: string;
+  file: PickedFile;
+  header: ImageMeta;
+}
+
+/** Checks a picked file without decoding it, so a repeat or a refusal costs no time. */
+export async function inspectPhoto(uri: string): Promise<Inspected | Refused> {
+  try {
+    const file = await images.open(uri);
+    if (file.size > PHOTO_LIMITS.megabytes * 1e6) return refused('tooLarge');
+    const headerIn = async (length: number) => imageMeta(await file.start(length));
+    const header = await headerIn(USUAL_HEADER_BYTES).catch(() => headerIn(file.size));
+    if (!header.width || !header.height) return refused('unreadable');
+    if (header.width * header.height > PHOTO_LIMITS.megapixels * 1e6) return refused('tooLarge');
+    return { ok: true, fingerprint: (await file.sha256()).slice(0, 32), file, header };
+  } catch {
+    return refused('unreadable');
+  }
+}

@@ -1,0 +1,20 @@
+import { strFromU8, strToU8 } from 'fflate';
+import { photoNameOf } from '../../domain/vision/photoFileNames';
+import { photoFiles } from '../../platform/photoFiles';
+
+/** Lies among the photos, so that it outlives any database. */
+export const KEPT_LIST = 'kept.txt';
+
+export async function keptPhotos(): Promise<Set<string>> {
+  const bytes = await photoFiles.read(KEPT_LIST);
+  return new Set(bytes ? strFromU8(bytes).split('\n') : []);
+}
+
+/** Call this before a database is set aside: no sweep then removes a photo that is here now. */
+export async function keepPresentPhotos(): Promise<void> {
+  const names = new Set((await photoFiles.list()).map(photoNameOf));
+  await photoFiles.write(KEPT_LIST, strToU8([...names].join('\n')));
+}
+
+/** Call this once no set-aside database is left. */
+export const releaseKeptPhotos = (): Promise<void> => photoFiles.remove(KEPT_LIST);

@@ -1,0 +1,19 @@
+import type { Frame } from '../../domain/vision/frames';
+import { newId } from '../../platform/newId';
+import type { StoredPhoto } from './photoOutcomes';
+import { runPhotoJob } from './runPhotoJob';
+import { holdPhoto } from './sweepPhotos';
+
+let queue: Promise<unknown> = Promise.resolve();
+
+/**
+ * Writes the files of a picked photo, ready for a piece to name it. `crop` is in fractions of the upright photo.
+ * Photos take turns, which keeps memory flat however many are asked for.
+ */
+export function storePhoto(uri: string, crop?: Frame): Promise<StoredPhoto> {
+  const name = newId();
+  holdPhoto(name);
+  const stored = queue.then(() => runPhotoJob({ uri, name, crop }));
+  queue = stored.catch(() => null);
+  return stored;
+}

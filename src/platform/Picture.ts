@@ -1,0 +1,36 @@
+interface Size {
+  width: number;
+  height: number;
+}
+
+export interface RawPixels extends Size {
+  data: Uint8Array<ArrayBuffer>;
+  order: string;
+  premultiplied: boolean;
+}
+
+/** An upright sRGB picture in the memory of the device's image library. */
+export interface Picture extends Readonly<Size> {
+  /** A new picture of one frame of this one, in pixels, stretched to `size`. */
+  redraw(frame: Size & { x: number; y: number }, size: Size): Promise<Picture>;
+  pixels(): Promise<RawPixels>;
+  /** Writes to the photo folder, with no metadata. A JPEG gets white behind what is transparent. */
+  save(fileName: string, format: 'jpeg' | 'png'): Promise<void>;
+  release(): void;
+}
+
+export const JPEG_QUALITY = 80;
+
+/** A file that the user picked. */
+export interface PickedFile {
+  size: number;
+  start(length: number): Promise<Uint8Array>;
+  sha256(): Promise<string>;
+  /** `header` is what the start of the file says. */
+  decode(header: { type?: string; orientation?: number }): Promise<Picture>;
+}
+
+export interface Images {
+  open(uri: string): Promise<PickedFile>;
+  fromPixels(pixels: RawPixels): Promise<Picture>;
+}
