@@ -1,5 +1,6 @@
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serveBilling } from './billing/serveBilling.ts';
 import { openDatabase } from './database/openDatabase.ts';
 import { answerError } from './http/answerError.ts';
 import type { Api } from './http/Api.ts';
@@ -10,6 +11,7 @@ import { serveOpenApi } from './http/serveOpenApi.ts';
 import { rootOf, serveWebApp } from './http/serveWebApp.ts';
 import { addReporting } from './monitoring/addReporting.ts';
 import { describeError } from './monitoring/describeError.ts';
+import { servePlaces } from './places/servePlaces.ts';
 import type { Settings } from './settings.ts';
 import { serveWeather } from './weather/serveWeather.ts';
 
@@ -41,7 +43,9 @@ export async function createApp(settings: Settings, logStream?: { write(line: st
     await limitRate(api, settings);
     await serveOpenApi(api);
     serveHealth(api, database);
+    servePlaces(api, settings);
     serveWeather(api, database, settings);
+    await api.register(serveBilling, { database, settings: settings.billing });
   });
   await serveWebApp(app, settings, apiRoots);
   return app;

@@ -1,0 +1,34 @@
+import { allKeysOf } from './keysOf.ts';
+import type { Place } from './readPlaces.ts';
+import type { Translation } from './readTranslations.ts';
+
+const PLACES_PER_AREA = 5;
+const COUNTRY_SCORE = 9;
+const STATE_PENALTY = 1.5;
+const STEP = 0.1;
+
+export interface AreaName {
+  keys: string[];
+  score: number;
+}
+
+/** A country or a state has no weather of its own, so its name finds its best-known towns. */
+export function areaNamesByPlace(places: Place[], areas: Map<string, Translation>): Map<Place, AreaName[]> {
+  const towns = places.filter(place => !place.isRegion);
+  towns.sort((a, b) => Number(b.isCapital) - Number(a.isCapital) || b.fame - a.fame);
+  const inCountries = Map.groupBy(towns, town => town.area.slice(0, 2));
+  const inStates = Map.groupBy(towns, town => town.area);
+
+  const names = new Map<Place, AreaName[]>();
+  for (const [code, area] of areas) {
+    const best = (inCountries.get(code) ?? inStates.get(code) ?? []).slice(0, PLACES_PER_AREA);
+    const topScore = inCountries.has(code) ? COUNTRY_SCORE : Math.max(...best.map(town => town.score)) - STATE_PENALTY;
+    // Whoever types "Salzburg" means the city, not the state.
+    const taken = best.flatMap(allKeysOf);
+    const keys = allKeysOf(area).filter(key => !taken.includes(key));
+    best.forEach((town, rank) =>
+      names.set(town, [...(names.get(town) ?? []), { keys, score: topScore - rank * STEP }]),
+    );
+  }
+  return names;
+}
