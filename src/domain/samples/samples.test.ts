@@ -1,0 +1,91 @@
+import { expect, test } from 'vitest';
+import { aLibrary, aLook, aPiece, aPlan, stamp } from '../../../test/data/build';
+import { samplesText } from '../../i18n/texts/samples';
+import { applyChange } from '../change';
+import { lookHints } from '../looks/hints';
+import { lookPieces } from '../looks/lookPieces';
+import { saveLook } from '../looks/saveLook';
+import { planWeather } from '../weather/planWeather';
+import { hasSamples, removeSamples } from './removeSamples';
+import { addSampleTrip, findSampleTrip } from './sampleTrip';
+
+const TODAY = '2027-01-06';
+const later = { ...stamp, now: '2027-01-06T12:05:00.000Z' };
+const withSamples = (library = aLibrary(), names = samplesText.en) =>
+  applyChange(library, addSampleTrip(library, stamp, TODAY, names));
+const withoutSamples = library => applyChange(library, removeSamples(library));
+const names = records => [...records.values()].map(record => record.name).sort();
+const named = (library, name) => [...library.pieces.values()].find(piece => piece.name === name);
+
+function dressLastDay(library, name, pieces) {
+  const trip = findSampleTrip(library);
+  const form = { name, pieceIds: pieces.map(piece => piece.id), sourceId: null };
+  return applyChange(library, saveLook(trip.id, trip.slots[3].id, form)(library, later));
+}
+
+test('the sample trip starts in a week and leaves its last day to dress', () => {
+  const library = withSamples(aLibrary(), samplesText.de);
+  const trip = findSampleTrip(library);
+  expect(trip).toMatchObject({ title: 'Lissabon & Porto', startDate: '2027-01-13', endDate: '2027-01-16' });
+  expect(trip.slots.map(slot => library.looks.get(slot.lookId)?.name)).toEqual([
+    'Tram 28',
+    'Fado-Abend',
+    'Ribeira',
+    undefined,
+  ]);
+  expect([...library.pieces.values()].filter(piece => piece.isSample)).toHaveLength(30);
+});
+
+test('offline, its weather is the user’s own and its looks suit it', () => {
+  const library = withSamples();
+  const trip = findSampleTrip(library);
+  const { byDate } = planWeather(trip, { forecast: () => null, typical: () => null }, new Date(stamp.now), TODAY);
+  expect([...byDate.values()].map(day => day.source)).toEqual(Array(4).fill('expected'));
+  for (const slot of trip.slots.slice(0, 3)) {
+    expect(lookHints(lookPieces(library, slot.lookId), trip, slot, byDate.get(slot.date))).toEqual([]);
+  }
+});
+
+test('trying it twice, or again after deleting the trip, adds no duplicates', () => {
+  const once = withSamples();
+  expect(withSamples(once)).toEqual(once);
+  const again = withSamples(applyChange(once, { remove: { plans: [findSampleTrip(once).id] } }));
+  expect([again.pieces.size, again.looks.size, again.plans.size]).toEqual([30, 3, 1]);
+});
+
+test('removing the samples leaves exactly what was there before', () => {
+  const shirt = aPiece('shirt');
+  const look = aLook([shirt]);
+  const own = aLibrary({ pieces: [shirt], looks: [look], plans: [aPlan({}, [look])] });
+  const tried = withSamples(own);
+  const dressed = dressLastDay(tried, null, [named(tried, 'Red knit'), named(tried, 'Light jeans')]);
+  expect([hasSamples(own), hasSamples(dressed)]).toEqual([false, true]);
+  expect(withoutSamples(dressed)).toEqual(own);
+});
+
+test('a plan of the user’s own keeps the sample look and pieces it wears', () => {
+  const tried = withSamples();
+  const ribeira = [...tried.looks.values()].at(-1);
+  const plan = aPlan({ pins: [{ pieceId: named(tried, 'Red scarf').id, rule: 'bring' }] }, [ribeira]);
+  const left = withoutSamples(applyChange(tried, { put: { plans: [plan] } }));
+  expect([...left.plans.values()]).toEqual([plan]);
+  expect(names(left.pieces)).toEqual(['Light jeans', 'Linen shirt', 'Red scarf', 'Sunglasses', 'White sneakers']);
+  expect(hasSamples(left)).toBe(false);
+});
+
+test('a look that the user named stays, also when the samples are removed twice', () => {
+  const tried = withSamples();
+  const left = withoutSamples(withoutSamples(dressLastDay(tried, 'Douro by boat', [named(tried, 'Red knit')])));
+  expect([names(left.looks), names(left.pieces)]).toEqual([['Douro by boat'], ['Red knit']]);
+});
+
+test('a sample piece that was given a photo stays', () => {
+  const tried = withSamples();
+  const photographed = {
+    ...named(tried, 'Wool coat'),
+    photo: { name: 'a', fingerprint: 'a', aspect: 1, cutout: null },
+  };
+  expect([...withoutSamples(applyChange(tried, { put: { pieces: [photographed] } })).pieces.values()]).toEqual([
+    photographed,
+  ]);
+});
