@@ -1,8 +1,11 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Placement } from '../domain/flatLay/placement';
 import type { Piece } from '../domain/model';
+import { box } from './layout';
 import { PiecePicture } from './PiecePicture';
 import { Settling } from './Settling';
+import { TARGET } from './theme';
+import { Touchable } from './Touchable';
 
 export interface PieceActions {
   onPressPiece?: (piece: Piece) => void;
@@ -16,29 +19,20 @@ interface Props extends PieceActions {
   settle: boolean;
 }
 
-const MIN_TARGET = 48;
-
 export function FlatLayPiece({ piece, placement, settle, onPressPiece, pressLabel }: Props) {
-  const least = onPressPiece ? MIN_TARGET : 0;
+  const least = onPressPiece ? TARGET : 0;
   const [width, height] = [Math.max(placement.width, least), Math.max(placement.height, least)];
   const left = placement.left - (width - placement.width) / 2;
   const top = placement.top - (height - placement.height) / 2;
   const picture = <PiecePicture piece={piece} width={placement.width} height={placement.height} />;
   const content = onPressPiece ? (
-    <Pressable
-      role="button"
-      aria-label={pressLabel?.(piece) ?? piece.name}
+    <Touchable
+      label={pressLabel?.(piece) ?? piece.name}
       onPress={() => onPressPiece(piece)}
-      style={({ pressed }) => ({
-        width,
-        height,
-        alignItems: 'center',
-        justifyContent: 'center',
-        opacity: pressed ? 0.6 : 1,
-      })}
+      style={[box.centre, { width, height }]}
     >
       {picture}
-    </Pressable>
+    </Touchable>
   ) : (
     picture
   );

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, Easing } from 'react-native';
+import { Animated, Easing } from 'react-native';
+import { NATIVE_DRIVER, useReducedMotion } from '../platform/motion';
 
 interface Pose {
   left: number;
@@ -12,15 +13,12 @@ interface Pose {
 const DURATION = 220;
 const LIFT = 1.12;
 
-let reducesMotion = false;
-void AccessibilityInfo.isReduceMotionEnabled().then(reduces => (reducesMotion = reduces));
-AccessibilityInfo.addEventListener('reduceMotionChanged', reduces => (reducesMotion = reduces));
-
 const centre = ({ left, top, width, height }: Pose) => ({ x: left + width / 2, y: top + height / 2 });
 const move = (from: Pose | null, to: Pose) => ({ from, to, progress: new Animated.Value(0) });
 
 /** Drops its child into a place, and glides it to each new one. With reduced motion it only fades in. */
 export function Settling({ children, ...pose }: Pose & { children: ReactNode }) {
+  const reducesMotion = useReducedMotion();
   const [{ from, to, progress }, setMove] = useState(() => move(null, pose));
   if (to.left !== pose.left || to.top !== pose.top || to.width !== pose.width) setMove(move(to, pose));
 
@@ -29,7 +27,7 @@ export function Settling({ children, ...pose }: Pose & { children: ReactNode }) 
       toValue: 1,
       duration: DURATION,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
+      useNativeDriver: NATIVE_DRIVER,
     });
     animation.start();
     return () => animation.stop();
