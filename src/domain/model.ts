@@ -12,6 +12,8 @@ export interface Photo {
   /** Width over height. */
   aspect: number;
   cutout: { shown: boolean; aspect: number } | null;
+  /** How it shows uncut: whole, or as a square this far along its long edge, 0 to 1. Unset is the middle square. */
+  crop?: number | 'whole';
 }
 
 export interface Piece extends Traits {
