@@ -8,9 +8,6 @@ const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts',
 // React Native libraries publish JSX in plain .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
-/** The photo model, its runtime and the HEIC decoder are over this, so only people who use them download them. */
-const FETCH_AHEAD_BYTES = 1_200_000;
-
 const serviceWorker = VitePWA({
   strategies: 'injectManifest',
   srcDir: resolve('web'),
@@ -20,12 +17,8 @@ const serviceWorker = VitePWA({
   injectManifest: {
     rollupFormat: 'iife',
     globPatterns: ['index.html', 'icon.svg', 'assets/*.{js,mjs,css,woff2,wasm,png}'],
-    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
-    manifestTransforms: [
-      files => ({
-        manifest: files.filter(({ url, size }) => size < FETCH_AHEAD_BYTES || url.startsWith('assets/index-')),
-      }),
-    ],
+    // Only people who add photos download the model, its runtime and the HEIC decoder.
+    globIgnores: ['assets/{ort-,ort.,libheif}*'],
   },
 });
 
@@ -44,7 +37,7 @@ export default defineConfig(({ mode }) => ({
       { find: /^@sqlite\.org\/sqlite-wasm\/sqlite3\.wasm$/, replacement: '@sqlite.org/sqlite-wasm/sqlite3.wasm?url' },
     ],
   },
-  assetsInclude: ['**/*.onnx', '**/*.tflite', '**/*.ort'],
+  assetsInclude: ['**/*.onnx'],
   worker: { format: 'es' },
   optimizeDeps: {
     exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],

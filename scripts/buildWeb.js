@@ -35,7 +35,7 @@ export async function buildWeb() {
   console.error('Building the web app.');
   const vite = await import('vite');
   await vite.build({ logLevel: 'warn' });
-  const files = globSync('assets/*.{js,mjs,css,wasm,onnx,ort,tflite,bin}', { cwd: folder });
+  const files = globSync('assets/*.{js,mjs,css,wasm,onnx}', { cwd: folder });
   await Promise.all(files.map(file => writeCompressedCopies(join(folder, file))));
   writeFileSync(stamp, fingerprint);
 }

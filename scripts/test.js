@@ -1,5 +1,5 @@
 // `npm test` runs every step. `npm test -- lint types` runs the named ones.
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 
@@ -36,6 +36,9 @@ async function runStep(name) {
   process.stdout.write(Buffer.concat(output));
   return code === 0;
 }
+
+// Several steps start the server, and would each build the place index.
+execFileSync(process.execPath, ['server/places/buildIndex.ts'], { stdio: 'inherit' });
 
 const failed = [];
 console.log(`Running ${waiting.join(', ')}.`);
