@@ -2,6 +2,7 @@ import { isIPv4 } from 'node:net';
 import { join, resolve } from 'node:path';
 import * as z from 'zod/mini';
 import { numberParameter } from '../contract/numberParameter.ts';
+import { readBillingSettings } from './billing/readBillingSettings.ts';
 import { readOpenMeteoSettings } from './openMeteo/readOpenMeteoSettings.ts';
 import { packageRoot } from './packageRoot.ts';
 import { SettingsError } from './SettingsError.ts';
@@ -60,6 +61,7 @@ export function readSettings(environment: Environment) {
     trustedProxies: data.TRUST_PROXY,
     requestsPerMinute: data.RATE_LIMIT,
     logLevel: data.LOG_LEVEL ?? (production ? 'info' : 'warn'),
+    billing: readBillingSettings(env, { production, loopback }),
     openMeteo: readOpenMeteoSettings({ origin: data.OPEN_METEO_URL, key: data.OPEN_METEO_KEY, production }),
   };
 }

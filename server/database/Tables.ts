@@ -1,7 +1,8 @@
 import type { Kysely } from 'kysely';
+import type { BillingTables } from '../billing/billingTables.ts';
 
 /** Moments are epoch milliseconds in `bigint` columns, which both databases return as numbers. */
-export interface Tables {
+export interface Tables extends BillingTables {
   weather: {
     kind: string;
     position: string;

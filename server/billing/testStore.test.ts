@@ -1,0 +1,79 @@
+import { expect, test } from 'vitest';
+import { startTestApp } from '../testing/startTestApp.ts';
+import { newInstall } from './testing/newInstall.ts';
+import { inDays, skipDays } from './testing/skipDays.ts';
+
+test('a purchase grants Premium for its period, to that install alone', async () => {
+  const { app } = await startTestApp();
+  const [buyer, other] = [await newInstall(app), await newInstall(app)];
+  expect((await buyer.call('/offers')).body).toMatchObject({
+    stores: ['test'],
+    offers: [{ period: 'yearly' }, { period: 'monthly' }],
+  });
+  expect((await buyer.call('/entitlement')).body).toEqual({ entitlements: { active: {} } });
+
+  const { premium } = await buyer.purchase('test', 'key', 'premium_monthly');
+  expect(Date.parse(premium.expirationDate)).toBeCloseTo(inDays(30), -5);
+  expect(await other.premium()).toBeUndefined();
+  await other.call('/test-store/end', {});
+  expect(await buyer.premium()).toEqual(premium);
+
+  skipDays(31);
+  expect(await buyer.premium()).toBeUndefined();
+});
+
+test('a repeated purchase buys once, however late or often it comes', async () => {
+  const buyer = await newInstall((await startTestApp()).app);
+  const answers = await Promise.all([1, 2, 3].map(() => buyer.purchase('test', 'key', 'premium_monthly')));
+  skipDays(10);
+  answers.push(await buyer.purchase('test', 'key', 'premium_yearly'));
+  expect(answers[0].premium.productId).toBe('premium_monthly');
+  for (const answer of answers) expect(answer.premium).toEqual(answers[0].premium);
+
+  await buyer.call('/test-store/end', {});
+  expect((await buyer.purchase('test', 'key')).premium).toBeUndefined();
+});
+
+test('restoring adds an install and removes none; an unknown proof restores nothing', async () => {
+  const { app } = await startTestApp();
+  const [oldPhone, newPhone] = [await newInstall(app), await newInstall(app)];
+  await oldPhone.purchase('test', 'key');
+  expect(await newPhone.restore('test', 'unknown')).toMatchObject({ status: 200, premium: undefined });
+  expect((await newPhone.restore('test', 'unknown', 'key')).premium).toBeDefined();
+  expect(await oldPhone.premium()).toBeDefined();
+});
+
+test('only the secret opens an install, not its id', async () => {
+  const { app } = await startTestApp();
+  const buyer = await newInstall(app);
+  for (const token of ['', buyer.id, buyer.id.replaceAll('-', '').repeat(2)]) {
+    const response = await app.inject({ url: '/entitlement', headers: { authorization: `Bearer ${token}` } });
+    expect([response.statusCode, response.json().error]).toEqual([401, 'unknown_install']);
+  }
+  expect((await buyer.call('/installs', {})).body.installId).toBe(buyer.id);
+});
+
+test('bad purchases are refused with their cause', async () => {
+  const buyer = await newInstall((await startTestApp()).app);
+  expect((await buyer.purchase('test', 'key', 'gold')).body.error).toBe('proof_refused');
+  expect((await buyer.purchase('apple', 'key')).body.error).toBe('store_not_offered');
+  for (const proof of ['', '..', 'a/b', 'x'.repeat(12_001)])
+    expect((await buyer.purchase('test', proof)).status).toBe(400);
+  expect((await buyer.purchase('test', 'x'.repeat(5000))).body.error).toBe('proof_refused');
+  expect(await buyer.premium()).toBeUndefined();
+});
+
+test('test purchases survive a restart, but count for nothing once the test store is off', async () => {
+  const first = await startTestApp();
+  const buyer = await newInstall(first.app);
+  await buyer.purchase('test', 'key');
+  const headers = { authorization: `Bearer ${buyer.secret}` };
+
+  const { app: again } = await startTestApp({ env: first.env });
+  expect((await again.inject({ url: '/entitlement', headers })).json().entitlements.active.premium).toBeDefined();
+
+  const { app: exposed } = await startTestApp({ env: { ...first.env, HOST: '0.0.0.0' } });
+  expect((await exposed.inject({ url: '/entitlement', headers })).json()).toEqual({ entitlements: { active: {} } });
+  expect((await exposed.inject({ url: '/offers', headers })).json().stores).toEqual([]);
+  expect((await (await newInstall(exposed)).purchase('test', 'another')).body.error).toBe('store_not_offered');
+});
