@@ -5,7 +5,7 @@ import { APP_VERSION, SENTRY_DSN } from './buildSettings';
 export type ErrorCode =
   | 'uncaught'
   | 'screen-crashed'
-  | 'open-failed'
+  | 'load-failed'
   | 'save-failed'
   | 'forecast-failed'
   | 'photo-failed'

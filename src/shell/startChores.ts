@@ -1,5 +1,6 @@
 import { today } from '../data/clock';
 import { currentLibrary } from '../data/library';
+import { watchEntitlement } from '../data/premium/watchEntitlement';
 import { currentSettings } from '../data/settings';
 import { pruneWeather } from '../data/weather/storedWeather';
 import { applyLocale } from '../i18n/locale';
@@ -21,6 +22,6 @@ export function startChores(): () => void {
   startMonitoring();
   void preloadScreens();
   void pruneWeather(currentLibrary().plans.values(), today());
-  const stops = [onForegroundChange(() => applyLocale(currentSettings()))];
+  const stops = [watchEntitlement(), onForegroundChange(() => applyLocale(currentSettings()))];
   return () => stops.forEach(stop => stop());
 }

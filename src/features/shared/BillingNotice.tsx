@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useEntitlement } from '../../data/premium/usePremium';
+import { useText } from '../../i18n/locale';
+import { premiumText } from '../../i18n/texts/premium';
+import { Notice } from '../../ui/Notice';
+import { manageSubscription } from './manageSubscription';
+
+/** For "Delete all data", which the store knows nothing of. */
+export function BillingNotice(): ReactElement | null {
+  const text = useText(premiumText);
+  if (!useEntitlement()?.renews) return null;
+  return <Notice warning text={text.billingContinues} action={{ title: text.manage, onPress: manageSubscription }} />;
+}
