@@ -1,5 +1,6 @@
 import { type IsoDate, localDate, toUtc } from '../domain/dates';
 import type { Language, Settings } from '../domain/settings';
+import { GRAMS_IN } from '../domain/weight';
 
 const DATE_STYLES = {
   weekday: { weekday: 'short' },
@@ -11,7 +12,6 @@ const DATE_STYLES = {
   month: { month: 'long', year: 'numeric' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export const GRAMS_PER_POUND = 453.592;
 const SUNDAY_FIRST = ['US', 'CA', 'MX', 'BR', 'JP', 'KR', 'IN', 'IL', 'PH', 'ZA', 'TW', 'HK', 'SG'];
 const AND: Record<Language, string> = { en: 'and', de: 'und', fr: 'et', it: 'e' };
 
@@ -103,8 +103,7 @@ export function createFormat({ language, locale, country, hour12, unit, weightUn
       const degrees = Math.round(unit === 'F' ? celsius * 1.8 + 32 : celsius);
       return `${degrees < 0 ? '−' : ''}${Math.abs(degrees)}°`;
     },
-    weight: grams =>
-      `${number(grams / (weightUnit === 'lb' ? GRAMS_PER_POUND : 1000), grams < 1000 ? 2 : 1)}\u00a0${weightUnit}`,
+    weight: grams => `${number(grams / GRAMS_IN[weightUnit], 2)}\u00a0${weightUnit}`,
     list: words =>
       words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} ${AND[language]} ${words.at(-1)}`,
   };
