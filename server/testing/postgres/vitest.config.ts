@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+/** The server's tests again on PostgreSQL, and with them those that need it (`*.postgres.ts`). */
+export default defineConfig({
+  test: {
+    include: ['server/**/*.{test,postgres}.ts'],
+    globalSetup: 'server/testing/postgres/setup.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
