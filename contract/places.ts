@@ -10,7 +10,7 @@ const nameRule = `must be a text of 1 to ${MAX_NAME_LENGTH} characters`;
 /** `GET /geo/search` */
 export const placeQuery = z.object({
   name: z.string(nameRule).check(z.trim(), z.minLength(1, nameRule), z.maxLength(MAX_NAME_LENGTH, nameRule)),
-  count: z.prefault(numberParameter({ min: 1, max: 20, whole: true }), '5'),
+  count: z._default(numberParameter({ min: 1, max: 20, whole: true }), 5),
   language: z._default(
     z.pipe(
       z.pipe(

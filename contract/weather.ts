@@ -13,7 +13,7 @@ export type Coordinates = z.output<typeof positionQuery>;
 
 /** `GET /weather/forecast` */
 export const forecastQuery = z.extend(positionQuery, {
-  days: z.prefault(numberParameter({ min: 1, max: FORECAST_DAYS, whole: true }), String(FORECAST_DAYS)),
+  days: z._default(numberParameter({ min: 1, max: FORECAST_DAYS, whole: true }), FORECAST_DAYS),
 });
 
 /** Null is "unknown", never zero. */

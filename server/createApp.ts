@@ -4,6 +4,7 @@ import { serveBilling } from './billing/serveBilling.ts';
 import { openDatabase } from './database/openDatabase.ts';
 import { answerError } from './http/answerError.ts';
 import type { Api } from './http/Api.ts';
+import { drainOnClose } from './http/drainOnClose.ts';
 import { addSecurityHeaders, limitRate } from './http/protect.ts';
 import { RequestLog } from './http/RequestLog.ts';
 import { serveHealth } from './http/serveHealth.ts';
@@ -35,7 +36,8 @@ export async function createApp(settings: Settings, logStream?: { write(line: st
   app.setErrorHandler(answerError);
   app.addHook('onClose', () => database.destroy());
   await addReporting(app, settings);
-  await addSecurityHeaders(app, settings);
+  addSecurityHeaders(app, settings);
+  drainOnClose(app);
 
   const apiRoots = new Set<string>();
   await app.register(async (api: Api) => {

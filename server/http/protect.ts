@@ -1,14 +1,15 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import helmet from 'helmet';
 import type { Settings } from '../settings.ts';
 import type { Api } from './Api.ts';
 import { HttpError } from './HttpError.ts';
 
 const ADDRESSES_REMEMBERED = 20_000;
 
-export async function addSecurityHeaders(app: Api, { production, sentryDsn }: Settings): Promise<void> {
+/** Helmet is set up once here; its Fastify plugin would do that again for each request. */
+export function addSecurityHeaders(app: Api, { production, sentryDsn }: Settings): void {
   const self = "'self'";
-  await app.register(helmet, {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -26,9 +27,12 @@ export async function addSecurityHeaders(app: Api, { production, sentryDsn }: Se
         frameAncestors: ["'none'"],
       },
     },
+    // Isolation lets the model that reads photos use several threads.
+    crossOriginEmbedderPolicy: { policy: 'require-corp' },
     frameguard: { action: 'deny' },
     hsts: production && { includeSubDomains: false },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
 
 export async function limitRate(app: Api, { requestsPerMinute }: Settings): Promise<void> {

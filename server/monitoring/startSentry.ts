@@ -1,8 +1,11 @@
 import { NodeClient, defaultStackParser, makeNodeTransport } from '@sentry/node';
+import { LRUCache } from 'lru-cache';
 import manifest from '../../package.json' with { type: 'json' };
 import type { ErrorDescription } from './describeError.ts';
 
 const FLUSH_MS = 2_000;
+/** An outage fails thousands of requests in the same way. One event a minute says as much. */
+const REPEAT_AFTER_MS = 60_000;
 
 /** A bare client rather than `Sentry.init`, whose integrations attach requests, breadcrumbs and the host's name. */
 export function startSentry(dsn: string, production: boolean) {
@@ -16,8 +19,12 @@ export function startSentry(dsn: string, production: boolean) {
     includeServerName: false,
     sendClientReports: false,
   });
+  const sentLately = new LRUCache<string, true>({ max: 100, ttl: REPEAT_AFTER_MS });
   return {
     send({ type, message, stack }: ErrorDescription): void {
+      const fault = type + message + stack;
+      if (sentLately.has(fault)) return;
+      sentLately.set(fault, true);
       client.captureEvent({
         level: 'error',
         fingerprint: ['{{ default }}', message],

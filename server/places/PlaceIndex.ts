@@ -59,7 +59,8 @@ export class PlaceIndex {
   startingWith(key: string, areas: Areas, count: number): Match[] {
     const matches: Match[] = [];
     const range = { key, end: key + AFTER_ALL_LETTERS, areas: areas && JSON.stringify(areas) };
-    for (const tier of TIERS) {
+    // One or two letters begin too many villages to read, and nobody finds a village that way.
+    for (const tier of key.length > 2 ? TIERS : TIERS.slice(0, -1)) {
       matches.push(...(this.#startingWith.all({ tier, ...range }) as Match[]));
       if (new Set(matches.filter(({ kind }) => kind === NAME_KIND.own).map(({ place }) => place)).size >= count) break;
     }

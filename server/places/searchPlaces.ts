@@ -32,7 +32,7 @@ function* readings(index: PlaceIndex, text: string): Generator<{ key: string; ar
   const [key, ...qualifiers] = text.split(SEPARATOR).map(searchKey).filter(Boolean);
   if (!key) return;
   // "Portland, Maine, USA" is narrowed by the first part that is known. The last one may be half typed.
-  for (const qualifier of qualifiers) {
+  for (const qualifier of qualifiers.slice(0, 2)) {
     for (const orLonger of [false, true]) {
       const areas = index.areasNamed(qualifier, { orLonger });
       if (areas.length > 0) yield { key, areas };

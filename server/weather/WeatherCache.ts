@@ -10,6 +10,8 @@ import { WeatherTable, type Fetched } from './WeatherTable.ts';
 
 /** The app gives up after 8 s. With an older answer at hand, there is less reason to keep it waiting. */
 const WAIT_MS = { withNothing: 7_000, withStale: 2_000 };
+/** During an outage, a stale answer is served from memory this long before the database is asked again. */
+const REST_MS = 5_000;
 const POLL_MS = 100;
 const SWEEP_EVERY_MS = 3_600_000;
 
@@ -29,7 +31,7 @@ export class WeatherCache<Value> {
   #app: Api;
   #source: WeatherSource<Value>;
   #table: WeatherTable<Value>;
-  #memory: LRUCache<string, Fetched<Value>>;
+  #memory: LRUCache<string, Fetched<Value> & { failedAt?: number }>;
   #underWay = new Map<string, Promise<Fetched<Value> | undefined>>();
 
   constructor(app: Api, database: Database, source: WeatherSource<Value>) {
@@ -47,7 +49,7 @@ export class WeatherCache<Value> {
     // About 10 m. Coarser rounding could move a valley town up its slope.
     const position = `${Math.round(latitude * 1e4) / 1e4},${Math.round(longitude * 1e4) / 1e4}`;
     const known = this.#memory.get(position);
-    if (known && this.#source.isFresh(known)) return known;
+    if (known && (this.#source.isFresh(known) || Date.now() - (known.failedAt ?? 0) < REST_MS)) return known;
 
     let lookup = this.#underWay.get(position);
     if (!lookup) this.#underWay.set(position, (lookup = this.#lookUp(position)));
@@ -62,7 +64,11 @@ export class WeatherCache<Value> {
     const started = performance.now();
     await this.#readStored(position);
     const refresh = this.#refresh(position)
-      .catch(error => error instanceof UpstreamError || this.#app.reportError(error))
+      .catch(error => {
+        if (!(error instanceof UpstreamError)) this.#app.reportError(error);
+        const stale = this.#usable(position);
+        if (stale) this.#memory.set(position, { ...stale, failedAt: Date.now() });
+      })
       .finally(() => this.#underWay.delete(position));
     const wait = (this.#usable(position) ? WAIT_MS.withStale : WAIT_MS.withNothing) - (performance.now() - started);
     await pTimeout(refresh, { milliseconds: Math.max(wait, 1), message: false });
@@ -70,7 +76,7 @@ export class WeatherCache<Value> {
   }
 
   async #refresh(position: string): Promise<void> {
-    for (;;) {
+    for (let waited = 0; waited < this.#source.timeoutMs; waited += POLL_MS) {
       const known = this.#memory.get(position);
       if (known && this.#source.isFresh(known)) return;
       if (await this.#table.claim(position, known?.fetchedAt ?? 0, this.#source.timeoutMs)) break;

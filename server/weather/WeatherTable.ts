@@ -25,8 +25,10 @@ export class WeatherTable<Value> {
       .selectFrom('weather')
       .select(['body', 'fetched_at'])
       .where(row => row.and({ kind: this.#kind, position }));
-    const row = await this.#attempt(query.executeTakeFirst());
-    return row?.body ? { value: JSON.parse(row.body) as Value, fetchedAt: row.fetched_at } : undefined;
+    const parsed = query
+      .executeTakeFirst()
+      .then(row => (row?.body ? { value: JSON.parse(row.body) as Value, fetchedAt: row.fetched_at } : undefined));
+    return this.#attempt(parsed);
   }
 
   /** False if another replica is fetching this place, or has stored something newer than `known`. */

@@ -3,7 +3,7 @@ import type { Place } from './readPlaces.ts';
 import type { Translation } from './readTranslations.ts';
 
 const PLACES_PER_AREA = 5;
-const COUNTRY_SCORE = 9;
+const COUNTRY_SCORE = 8.4;
 const STATE_PENALTY = 1.5;
 const STEP = 0.1;
 
@@ -24,7 +24,7 @@ export function areaNamesByPlace(places: Place[], areas: Map<string, Translation
     const best = (inCountries.get(code) ?? inStates.get(code) ?? []).slice(0, PLACES_PER_AREA);
     const topScore = inCountries.has(code) ? COUNTRY_SCORE : Math.max(...best.map(town => town.score)) - STATE_PENALTY;
     // Whoever types "Salzburg" means the city, not the state.
-    const taken = best.flatMap(allKeysOf);
+    const taken = inCountries.has(code) ? [] : best.flatMap(allKeysOf);
     const keys = allKeysOf(area).filter(key => !taken.includes(key));
     best.forEach((town, rank) =>
       names.set(town, [...(names.get(town) ?? []), { keys, score: topScore - rank * STEP }]),
