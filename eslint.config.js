@@ -6,6 +6,22 @@ import typescript from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**'];
 
+// Node and Chromium have all of these, so only a phone would show the mistake.
+const NOT_ON_PHONES = `window document navigator location history localStorage sessionStorage indexedDB caches crypto
+  addEventListener matchMedia Worker WebAssembly TextDecoder ReadableStream CompressionStream DecompressionStream
+  Temporal Iterator FinalizationRegistry Buffer`.split(/\s+/);
+const NOT_IN_HERMES_INTL = [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'Segmenter',
+  'DisplayNames',
+  'Locale',
+  'DurationFormat',
+  'supportedValuesOf',
+];
+const message = "Phones don't have this. Use a library, or a .web.ts twin in src/platform.";
+
 export default defineConfig(
   globalIgnores(['dist', '.cache', '.data', 'android', 'ios', 'vendor', 'training/.venv']),
   js.configs.recommended,
@@ -36,6 +52,21 @@ export default defineConfig(
           importNames: ['Platform', 'Alert'],
           message: 'What differs between phone and web belongs in src/platform. Alert shows nothing on the web.',
         },
+      ],
+    },
+  },
+  {
+    files: ['{src,contract}/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.{ts,tsx}', ...tests],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { globals: NOT_ON_PHONES.map(name => ({ name, message })), checkGlobalObject: true },
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES_INTL.map(property => ({ object: 'Intl', property, message })),
+        ...['formatRange', 'formatRangeToParts'].map(property => ({ property, message })),
       ],
     },
   },
