@@ -24,8 +24,8 @@ const mark = thread => [
   { path: LOOP, stroke: thread },
 ];
 const silhouette = [
-  { path: TAG + HOLE + SHIRT, fill: INK },
-  { path: LOOP, stroke: INK },
+  { path: TAG + HOLE + SHIRT, fill: '#FFFFFF' },
+  { path: LOOP, stroke: '#FFFFFF' },
 ];
 
 /** `span` is how many of the canvas's units show, around its centre. */
@@ -43,7 +43,7 @@ ${paths.join('\n')}
 `;
 }
 
-function vectorDrawable(shapes, dp) {
+function vectorDrawable(shapes, dp, scale = 1) {
   const paths = shapes.map(({ path, fill, stroke }) => {
     const paint = fill
       ? `android:fillColor="${fill}" android:fillType="evenOdd"`
@@ -53,7 +53,7 @@ function vectorDrawable(shapes, dp) {
   return `<!-- Written by scripts/drawIcons.js. -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="${dp}dp" android:height="${dp}dp" android:viewportWidth="108" android:viewportHeight="108">
-    <group android:rotation="${TILT}" android:pivotX="54" android:pivotY="54">
+    <group android:rotation="${TILT}" android:pivotX="54" android:pivotY="54" android:scaleX="${scale}" android:scaleY="${scale}">
 ${paths.join('\n')}
     </group>
 </vector>
@@ -80,6 +80,7 @@ const android = 'android/app/src/main/res';
 await png(`${android}/mipmap-xxxhdpi/ic_launcher.png`, 192, rounded);
 writeFileSync(`${android}/drawable/icon_foreground.xml`, vectorDrawable(mark(light.page), 108));
 writeFileSync(`${android}/drawable/icon_monochrome.xml`, vectorDrawable(silhouette, 108));
+writeFileSync(`${android}/drawable/ic_notification.xml`, vectorDrawable(silhouette, 24, 1.65));
 writeFileSync(`${android}/drawable/launch_tag.xml`, vectorDrawable(mark('@color/thread'), 288));
 
 writeFileSync('web/public/icon.svg', svg({ ...rounded, span: 68 }));

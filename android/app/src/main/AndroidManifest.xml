@@ -11,6 +11,10 @@
     <!-- The keychain library asks for these, and the app never uses biometrics. -->
     <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
+    <!-- The notification library asks for these, and reminders are plain notifications on inexact alarms. -->
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+    <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
 
     <!-- Without these, the camera permission hides the app from devices that have none. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
