@@ -13,20 +13,20 @@ const TAGS = [
   { occasion: 'concert', type: 'jacket', colour: 'black' },
 ] as const;
 
-const HEIGHT = 150;
+const HEIGHT = 162;
 const SAG = 30;
-const [TAG_WIDTH, TAG_HEIGHT, SCALE] = [76, 108, 0.42];
+const [TAG_WIDTH, TAG_HEIGHT, SCALE] = [82, 120, 0.44];
 const HOLE_Y = 23 * SCALE;
 const STRING = 18;
 
 /** Tags for all kinds of plans, hanging from a running stitch that goes on past both edges. */
 export const Garland = memo(function Garland({ width }: { width: number }) {
   const { thread, page } = useColours();
-  const spacing = Math.min(width / 4.5, 112);
+  const spacing = Math.max(width / 5.2, TAG_WIDTH + 6);
   const lineY = (x: number) => 2 + SAG * (1 - ((2 * x) / width - 1) ** 2);
   const places = TAGS.map((tag, index) => {
     const x = width / 2 + (index - 2) * spacing;
-    return { ...tag, x, y: lineY(x), tilt: [5, -3, 2, -4, 4][index] };
+    return { ...tag, x, y: lineY(x), tilt: [5, 3, -1, -3, -5][index] };
   });
   return (
     <View aria-hidden style={[styles.frame, { width }]}>
@@ -46,7 +46,9 @@ export const Garland = memo(function Garland({ width }: { width: number }) {
             ground={page}
             scale={SCALE}
           />
-          <GarmentDrawing type={type} colour={colour} width={TAG_WIDTH - 12} height={TAG_HEIGHT - 30} />
+          <View>
+            <GarmentDrawing type={type} colour={colour} width={TAG_WIDTH - 12} height={TAG_HEIGHT - 32} />
+          </View>
         </View>
       ))}
       <Svg width={width} height={HEIGHT} style={styles.threads} fill="none" stroke={thread} strokeLinecap="round">

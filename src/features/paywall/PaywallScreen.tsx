@@ -56,6 +56,6 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 }
 
 const styles = StyleSheet.create({
-  body: { paddingTop: 0, gap: 16 },
+  body: { paddingTop: 0, gap: 18 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 24 },
 });
