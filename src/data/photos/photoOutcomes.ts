@@ -1,5 +1,4 @@
 import type { Photo } from '../../domain/model';
-import type { Frame } from '../../domain/vision/frames';
 import type { Guess } from '../../domain/vision/readGuess';
 
 export const PHOTO_LIMITS = { megabytes: 50, megapixels: 65 } as const;
@@ -17,8 +16,6 @@ export type StoredPhoto = { ok: true; photo: Photo; guess: Guess | null } | Refu
 export interface PhotoJob {
   uri: string;
   name: string;
-  /** In fractions of the upright photo. */
-  crop?: Frame;
 }
 
 export const refused = (reason: PhotoRefusal): Refused => ({ ok: false, reason });

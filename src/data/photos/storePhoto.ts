@@ -1,4 +1,3 @@
-import type { Frame } from '../../domain/vision/frames';
 import { newId } from '../../platform/newId';
 import type { StoredPhoto } from './photoOutcomes';
 import { runPhotoJob } from './runPhotoJob';
@@ -7,13 +6,13 @@ import { holdPhoto } from './sweepPhotos';
 let queue: Promise<unknown> = Promise.resolve();
 
 /**
- * Writes the files of a picked photo, ready for a piece to name it. `crop` is in fractions of the upright photo.
+ * Writes the files of a picked photo, ready for a piece to name it.
  * Photos take turns, which keeps memory flat however many are asked for.
  */
-export function storePhoto(uri: string, crop?: Frame): Promise<StoredPhoto> {
+export function storePhoto(uri: string): Promise<StoredPhoto> {
   const name = newId();
   holdPhoto(name);
-  const stored = queue.then(() => runPhotoJob({ uri, name, crop }));
+  const stored = queue.then(() => runPhotoJob({ uri, name }));
   queue = stored.catch(() => null);
   return stored;
 }

@@ -43,7 +43,7 @@ async function saveAll(whole: Picture, name: string, fingerprint: string): Promi
   const stretched = whole.redraw(inPixels(WHOLE, whole), { width: INPUT_SIDE, height: INPUT_SIDE });
   const square = await withPicture(stretched, picture => picture.pixels());
   const study = await studyPhoto(square);
-  const ownFrame = drawnFrame(square);
+  const ownFrame = drawnFrame(square, study?.outline);
 
   let cutout: Photo['cutout'] = null;
   if (ownFrame) {
@@ -57,11 +57,11 @@ async function saveAll(whole: Picture, name: string, fingerprint: string): Promi
 }
 
 /** Turns a picked file into a photo's files. It leaves all of them or none. */
-export async function writePhotoFiles({ uri, name, crop = WHOLE }: PhotoJob): Promise<StoredPhoto> {
+export async function writePhotoFiles({ uri, name }: PhotoJob): Promise<StoredPhoto> {
   const inspected = await inspectPhoto(uri);
   if (!inspected.ok) return inspected;
   const decoded = inspected.file.decode(inspected.header);
-  const whole = await withPicture(decoded, picture => part(picture, crop, PHOTO_EDGES.full)).catch(() => null);
+  const whole = await withPicture(decoded, picture => part(picture, WHOLE, PHOTO_EDGES.full)).catch(() => null);
   if (!whole) return refused('unreadable');
   try {
     return await saveAll(whole, name, inspected.fingerprint);

@@ -6,6 +6,8 @@ export interface Outline {
   depths: Float32Array;
   side: number;
   frame: Frame;
+  /** How much of the photo the garment covers. */
+  share: number;
   /** False if the cut-out is likely to look wrong. */
   clean: boolean;
 }
@@ -71,6 +73,7 @@ export function findOutline(logOdds: Float32Array): Outline | null {
 
   const depths = smooth(smooth(rough, side, 1), side, side);
   const { frame, area, edge } = measure(depths, side);
-  if (area < depths.length * SMALLEST_GARMENT || area > depths.length * LARGEST_GARMENT) return null;
-  return { depths, side, frame, clean: doubt / edge < WIDEST_DOUBT && parts.length - clutter.length <= 2 };
+  const share = area / depths.length;
+  if (share < SMALLEST_GARMENT || share > LARGEST_GARMENT) return null;
+  return { depths, side, frame, share, clean: doubt / edge < WIDEST_DOUBT && parts.length - clutter.length <= 2 };
 }
