@@ -25,6 +25,8 @@ const READING_ORDER: readonly Category[] = [
   'accessory',
 ];
 const HEIGHTS_TRIED = 14;
+/** Of a column's width, by the column beside it. */
+const MOST_COVERED = 0.33;
 
 /** How far things may overlap, in the units of their natural sizes. Clothes lap over each other; small things barely do. */
 interface Overlap {
@@ -41,6 +43,7 @@ const sum = (values: number[]) => values.reduce((total, value) => total + value,
 const rowWidth = (row: Row<Garment>) => sum(row.map(each => each.width));
 const rowHeight = (row: Row<Garment>) => Math.max(...row.map(each => each.height));
 const columnWidth = (column: Column<Garment>) => Math.max(...column.map(rowWidth));
+const narrowest = (column: Column<Garment>, other = column) => Math.min(columnWidth(column), columnWidth(other));
 const holdsClothing = (row: Row<Garment> | undefined) => row?.some(each => isClothing(each.garment)) ?? false;
 const liesAbove = (row: Row<Garment>) =>
   row.every(each => ['hat', 'cap', 'beanie', 'sunglasses'].includes(each.garment.type));
@@ -48,15 +51,15 @@ const liesBelow = (row: Row<Garment>) => row.some(each => each.garment.category 
 
 function lap(above: Row<Garment> | undefined, below: Row<Garment>, overlap: Overlap): number {
   if (!above) return 0;
-  return holdsClothing(above) && holdsClothing(below) ? overlap.clothes : overlap.things;
+  const most = holdsClothing(above) && holdsClothing(below) ? overlap.clothes : overlap.things;
+  return Math.min(most, rowHeight(above) / 5, rowHeight(below) / 5);
 }
 
 /** A layer slides further under its neighbour than other clothes do. */
 function sideLap(column: Column<Garment>, overlap: Overlap): number {
   const clothes = column.flat().filter(each => isClothing(each.garment));
   if (clothes.length === 0) return overlap.things;
-  const most = clothes.every(each => each.garment.isLayer) ? overlap.layer : overlap.clothes;
-  return Math.min(most, columnWidth(column) * 0.3);
+  return clothes.every(each => each.garment.isLayer) ? overlap.layer : overlap.clothes;
 }
 
 function columnHeight(column: Column<Garment>, overlap: Overlap): number {
@@ -93,7 +96,8 @@ function place<G extends Garment>(columns: Column<G>[], overlap: Overlap): Place
   let edge = 0;
   columns.forEach((column, columnIndex) => {
     const width = columnWidth(column);
-    if (columnIndex > 0) edge -= sideLap(column, overlap);
+    if (columnIndex > 0)
+      edge -= Math.min(sideLap(column, overlap), narrowest(column, columns[columnIndex - 1]) * MOST_COVERED);
     const spare = height - columnHeight(column, overlap);
     const gap = spare / (column.length + 1);
     const standsOnFloor = column.length === 1 && column.every(liesBelow);

@@ -1,0 +1,12 @@
+import { type ReactElement, useContext, useLayoutEffect, useRef } from 'react';
+import { PhotoImage } from '../platform/PhotoImage';
+import type { PhotoImageProps } from '../platform/PhotoImageProps';
+import { WatchPhotos } from './PhotoLoads';
+
+/** Counts as loading until it shows or is taken away. Give it a new key for each file. */
+export function WatchedPhoto(props: Omit<PhotoImageProps, 'onLoad'>): ReactElement {
+  const loads = useContext(WatchPhotos);
+  const end = useRef<() => void>(undefined);
+  useLayoutEffect(() => (end.current = loads?.begin()), [loads]);
+  return <PhotoImage {...props} onLoad={() => end.current?.()} />;
+}
