@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { Check, Download, EyeOff, Share, Sparkles } from 'lucide-react-native';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type CardLook, cardPages } from '../../domain/cards/cardPages';
+import type { Plan } from '../../domain/model';
+import { useText } from '../../i18n/locale';
+import { cardsText } from '../../i18n/texts/cards';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chips';
+import { box, useLayout } from '../../ui/layout';
+import { WatchPhotos } from '../../ui/PhotoLoads';
+import { Body, BottomBar } from '../../ui/Screen';
+import { Segmented } from '../../ui/Segmented';
+import { RADIUS, TARGET, useColours } from '../../ui/theme';
+import { aspectOf, Card } from './Card';
+import { cardContent, describeCard } from './cardContent';
+import { LayoutPicker } from './LayoutPicker';
+import { Pager } from './Pager';
+import { useCardExport } from './useCardExport';
+import { type CardChoices, useCards } from './useCards';
+
+interface Props {
+  plan: Plan;
+  dressed: readonly CardLook[];
+  slotId: string | undefined;
+}
+
+/** What the bars and the controls take of the screen's height. */
+const CONTROLS_HEIGHT = 352;
+const LEAST_PREVIEW = 300;
+const MINIATURE_LOOKS = 3;
+
+export function CardStudio({ plan, dressed, slotId }: Props): ReactElement {
+  const text = useText(cardsText);
+  const navigation = useNavigation();
+  const colours = useColours();
+  const { width, height, largeText } = useLayout();
+  const insets = useSafeAreaInsets();
+  const { choices, subject, pages, ...cards } = useCards(plan, dressed, slotId);
+  const { isWholePlan, layout } = choices;
+  const { card, loads, turn, run } = useCardExport(plan.title, layout, pages.length);
+  const choose = (change: Partial<CardChoices>) => !turn && cards.choose(change);
+
+  const page = Math.min(turn?.page ?? choices.page, pages.length - 1);
+  const content = useMemo(() => cardContent(subject, pages[page] ?? [], page, pages.length), [subject, pages, page]);
+  const miniature = useMemo(
+    () => cardContent(subject, cardPages(subject.looks.slice(0, MINIATURE_LOOKS), 'tag')[0] ?? [], 0, 1),
+    [subject],
+  );
+  const pager = isWholePlan
+    ? { index: page, count: pages.length, onChange: (index: number) => choose({ page: index }) }
+    : { index: choices.look, count: dressed.length, onChange: (look: number) => choose({ look }) };
+  const room = height - insets.top - insets.bottom - CONTROLS_HEIGHT - (pager.count > 1 ? TARGET : 0);
+  const stageHeight = Math.min(Math.max(room, LEAST_PREVIEW), width / aspectOf('tag'));
+
+  const toggle = (key: 'showsDates' | 'showsDestination', title: string) => (
+    <Chip
+      role="checkbox"
+      title={title}
+      icon={choices[key] ? Check : EyeOff}
+      selected={choices[key]}
+      onPress={() => choose({ [key]: !choices[key] })}
+    />
+  );
+  const actionStyle = !largeText && styles.action;
+
+  return (
+    <>
+      <Body contentContainerStyle={styles.body}>
+        <Segmented
+          label={text.scope}
+          choices={[
+            { value: false, title: text.oneLook },
+            { value: true, title: text.whole[plan.kind] },
+          ]}
+          value={isWholePlan}
+          onChange={value => choose({ isWholePlan: value })}
+        />
+        <View>
+          <View style={[box.centre, { height: stageHeight }]}>
+            <View
+              accessible
+              role="img"
+              aria-label={text.preview(describeCard(content))}
+              style={[styles.frame, { borderColor: colours.line }]}
+            >
+              <WatchPhotos value={loads}>
+                <Card
+                  ref={card}
+                  content={content}
+                  layout={layout}
+                  height={Math.min(stageHeight, width / aspectOf(layout)) - 2}
+                />
+              </WatchPhotos>
+            </View>
+          </View>
+          {pager.count > 1 && <Pager {...pager} />}
+        </View>
+        <LayoutPicker content={miniature} value={layout} onChange={value => choose({ layout: value, page: 0 })} />
+        <View role="group" aria-label={text.shows} style={[box.wrap, styles.toggles]}>
+          {toggle('showsDates', text.dates)}
+          {plan.stops.length > 0 && toggle('showsDestination', text.destination)}
+          {subject.hasMark && (
+            <Chip
+              title={text.appMark}
+              label={text.removeMark}
+              icon={Sparkles}
+              onPress={() => !turn && navigation.navigate('Paywall', { reason: 'mark' })}
+            />
+          )}
+        </View>
+      </Body>
+      <BottomBar>
+        <Button
+          kind="outline"
+          icon={Download}
+          title={text.save}
+          busy={turn?.action === 'save'}
+          onPress={() => run('save')}
+          style={actionStyle}
+        />
+        <Button
+          icon={Share}
+          title={text.share}
+          busy={turn?.action === 'share'}
+          onPress={() => run('share')}
+          style={actionStyle}
+        />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: 10, paddingTop: 0, paddingBottom: 0 },
+  frame: { overflow: 'hidden', borderRadius: RADIUS, borderWidth: 1 },
+  toggles: { justifyContent: 'center', marginTop: -6 },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

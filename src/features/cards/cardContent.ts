@@ -1,0 +1,146 @@
+import type { CardLook } from '../../domain/cards/cardPages';
+import { hasTemperature, type WeatherSummary, weatherSummary } from '../../domain/cards/weatherSummary';
+import { eachDay } from '../../domain/dates';
+import type { Occasion, Piece, Plan, Stop } from '../../domain/model';
+import { placeNames, stopOn } from '../../domain/plans/stops';
+import { foldText } from '../../domain/text';
+import { type DayWeather, slotTemperature, type WeatherByDate } from '../../domain/weather/dayWeather';
+import { currentFormat, currentText } from '../../i18n/locale';
+import { cardsText } from '../../i18n/texts/cards';
+import { commonText } from '../../i18n/texts/common';
+import { slotNameText } from '../../i18n/texts/occasions';
+import { weatherText } from '../../i18n/texts/weather';
+
+/** What the cards of one set have in common. */
+export interface CardSubject {
+  plan: Plan;
+  /** All the plan's looks, or the one that is shared. */
+  looks: readonly CardLook[];
+  isWholePlan: boolean;
+  weather: WeatherByDate;
+  showsDates: boolean;
+  showsDestination: boolean;
+  hasMark: boolean;
+}
+
+export interface LookContent {
+  key: string;
+  pieces: readonly Piece[];
+  heading: string;
+  detail: string;
+}
+
+/** Every word and picture on one card. Its layout adds none. */
+export interface CardContent {
+  occasion: Occasion;
+  title: string;
+  subtitle: string;
+  looks: LookContent[];
+  /** "3 looks" and "9 pieces". */
+  counts: string[];
+  weather: { words: string; sky: DayWeather } | null;
+  smallPrint: string;
+  page: string;
+  hasMark: boolean;
+}
+
+export const dotted = (parts: readonly (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** Only a forecast goes unmarked. The small print explains the marks. */
+const marked = (words: string, source: DayWeather['source']) =>
+  ({ forecast: words, typical: `≈${words}`, expected: `${words}*` })[source];
+
+function destination(title: string, stops: readonly Stop[]): string {
+  const names = placeNames({ stops });
+  const countries = [...new Set(stops.flatMap(stop => stop.country ?? []))];
+  if (countries.length > 0 && names.every(name => foldText(title).includes(foldText(name))))
+    return currentFormat().list(countries);
+  return names.length === 1 ? [...new Set([...names, ...countries])].join(', ') : currentFormat().list(names);
+}
+
+function summaryWords({ source, temperatures, feels, wetDays, daysCovered }: WeatherSummary, days: number): string {
+  const text = currentText(cardsText);
+  const { feel } = currentText(weatherText);
+  const [low = '', high = ''] = feels?.map(each => feel[each]) ?? temperatures?.map(currentFormat().temperature) ?? [];
+  const isPlain = /^\d/.test(low);
+  const span = low === high ? high : isPlain ? `${low.slice(0, -1)}–${high}` : text.between(low, high.toLowerCase());
+  const rain = wetDays > 0 && source !== 'typical' ? `, ${days === 1 ? text.wet : text.wetDays(wetDays)}` : '';
+  return marked(span + rain, source) + (daysCovered < days ? ` (${text.daysOf(daysCovered, days)})` : '');
+}
+
+function lookContent(
+  { plan, weather, isWholePlan, showsDates, showsDestination }: CardSubject,
+  { slot, name, pieces, part }: CardLook,
+): LookContent {
+  const format = currentFormat();
+  const day = weather.get(slot.date);
+  const celsius = slotTemperature(slot, day);
+  const temperature =
+    day &&
+    celsius !== null &&
+    marked(day.feel ? currentText(weatherText).feel[day.feel] : format.temperature(celsius), day.source);
+  const slotName = currentText(slotNameText)(plan, slot);
+  const spansMonths = plan.startDate.slice(0, 7) !== plan.endDate.slice(0, 7);
+  const date = showsDates && (spansMonths ? format.date(slot.date, 'short') : format.day(slot.date));
+  const city = showsDestination && isWholePlan && plan.stops.length > 1 && stopOn(plan, slot.date)?.name;
+  const time = showsDates && slot.time !== null && format.time(slot.time);
+  const [heading, ...details] = [
+    name,
+    slot.label,
+    date || (slot.kind === 'day' && slot.label === null && slotName),
+  ].filter(Boolean);
+  return {
+    key: `${slot.id}/${part?.[0]}`,
+    pieces,
+    heading: `${heading || slotName}${part ? ` (${part.join('/')})` : ''}`,
+    detail: dotted([...details, time, city, temperature]),
+  };
+}
+
+/** In the current language. Notes never reach a card. */
+export function cardContent(
+  subject: CardSubject,
+  looks: readonly CardLook[],
+  page: number,
+  pages: number,
+): CardContent {
+  const { plan, isWholePlan } = subject;
+  const common = currentText(commonText);
+  const day = looks[0]?.slot.date ?? plan.startDate;
+  const [first, last] = isWholePlan ? [plan.startDate, plan.endDate] : [day, day];
+  const dates = eachDay(first, last);
+  const summary = weatherSummary(dates, subject.weather);
+  const shownDays = looks.map(look => subject.weather.get(look.slot.date)).filter(hasTemperature);
+  const sources = new Set([summary?.source, ...shownDays.map(each => each.source)]);
+  const stops = plan.stops.filter(stop => isWholePlan || stop === stopOn(plan, day));
+  const lookCount = new Set(subject.looks.map(look => look.slot.lookId)).size;
+  const pieceCount = new Set(subject.looks.flatMap(look => look.pieces)).size;
+
+  return {
+    occasion: plan.occasion,
+    title: plan.title,
+    subtitle: dotted([
+      subject.showsDates && currentFormat().range(first, last, true),
+      subject.showsDestination && destination(plan.title, stops),
+    ]),
+    looks: looks.map(look => lookContent(subject, look)),
+    counts: [...(isWholePlan ? [common.looks(lookCount)] : []), common.pieces(pieceCount)],
+    weather: summary && { words: summaryWords(summary, dates.length), sky: summary.typicalDay },
+    smallPrint: dotted([
+      sources.has('expected') && currentText(cardsText).guessNote,
+      sources.has('typical') && currentText(weatherText).typicalNote,
+      (sources.has('forecast') || sources.has('typical')) && currentText(weatherText).credit,
+    ]),
+    page: pages > 1 ? `${page + 1}/${pages}` : '',
+    hasMark: subject.hasMark,
+  };
+}
+
+/** The card for those who cannot see it. */
+export function describeCard({ title, subtitle, looks, weather, smallPrint }: CardContent): string {
+  const lookWords = looks.map(
+    look => `${dotted([look.heading, look.detail])}: ${look.pieces.map(piece => piece.name).join(', ')}`,
+  );
+  return [title, subtitle, ...lookWords, weather?.words, smallPrint].filter(Boolean).join('. ');
+}

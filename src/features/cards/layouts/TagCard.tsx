@@ -1,0 +1,89 @@
+import { type ReactElement, useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
+import { TagShape } from '../../../ui/TagShape';
+import { LIGHT, TAG_COLOURS } from '../../../ui/theme';
+import { type CardContent, dotted } from '../cardContent';
+import { type Area, Shapes, Unit, useArea, Words } from './canvas';
+import { CaptionedLook, Mark, MARK_WIDTH, Stitch, Tally } from './parts';
+
+const WIDTH = 308;
+const HEIGHT = 402;
+
+/** Where the looks lie on the tag, by their number. With three, the tally takes the fourth place. */
+const PLACES: Area[][] = [
+  [[22, 108, 264, 256]],
+  [
+    [10, 106, 164, 178],
+    [142, 190, 156, 176],
+  ],
+  [
+    [14, 106, 138, 138],
+    [156, 106, 138, 138],
+    [14, 246, 138, 138],
+  ],
+  [
+    [14, 105, 138, 129],
+    [156, 105, 138, 129],
+    [14, 235, 138, 129],
+    [156, 235, 138, 129],
+  ],
+];
+
+export function TagCard({ content }: { content: CardContent }): ReactElement {
+  const { looks } = content;
+  const tag = useArea([26, 24, WIDTH, HEIGHT]);
+  const unit = useContext(Unit);
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: LIGHT.thread }]}>
+      <View style={[tag, { transform: [{ rotate: '-2deg' }] }]}>
+        <TagShape
+          width={tag.width}
+          height={tag.height}
+          colour={TAG_COLOURS[content.occasion]}
+          end="top"
+          ground={LIGHT.thread}
+          scale={unit * 0.92}
+        />
+        <Shapes area={[WIDTH / 2 - 30, -40, 60, 64]}>
+          <Path
+            d="M29 59C18 41 22 19 38-5M31 59C42 43 54 25 50-5"
+            fill="none"
+            stroke={LIGHT.page}
+            strokeWidth={1.8}
+            strokeLinecap="round"
+          />
+        </Shapes>
+        <Words area={[22, 37, WIDTH - 44, 48]} size={40} least={12} font="serif" drop={0.7}>
+          {content.title}
+        </Words>
+        <Words area={[16, 84, WIDTH - 32, 20]} size={11} least={7} drop={0.2}>
+          {content.subtitle}
+        </Words>
+        {PLACES[looks.length - 1]?.map((area, index) => {
+          const look = looks[index];
+          return (
+            look && <CaptionedLook key={look.key} look={look} area={area} caption={looks.length === 1 ? 36 : 27} />
+          );
+        })}
+        {looks.length === 3 ? (
+          <Tally content={content} left={172} top={268} width={116} size={25} />
+        ) : (
+          <>
+            <Stitch area={[24, 368, WIDTH - 48, 2]} />
+            <Words area={[18, 373, WIDTH - 36, 14]} size={9.5} least={6} font="medium">
+              {dotted([content.counts.join(', '), content.weather?.words])}
+            </Words>
+          </>
+        )}
+        <Words area={[16, 387, WIDTH - 32, 11]} size={6.5} least={5} tone="muted">
+          {content.smallPrint}
+        </Words>
+      </View>
+      <Words area={[308, 8, 40, 14]} size={10} font="semibold" tone="page" align="right">
+        {content.page}
+      </Words>
+      {content.hasMark && <Mark left={346 - MARK_WIDTH} top={431} tone="page" />}
+    </View>
+  );
+}

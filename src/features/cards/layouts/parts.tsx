@@ -1,0 +1,170 @@
+import { Tag } from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Line } from 'react-native-svg';
+import { Icon } from '../../../ui/Icon';
+import { LIGHT, type Tone } from '../../../ui/theme';
+import { weatherIcon } from '../../../ui/weatherIcons';
+import type { CardContent, LookContent } from '../cardContent';
+import { type Align, type Area, Pieces, Shapes, useArea, Words } from './canvas';
+
+const APP_NAME = 'Trip Outfit Planner';
+
+/** A running stitch along the longer side of its area. */
+export function Stitch({ area }: { area: Area }): ReactElement {
+  const [, , width, height] = area;
+  const half = Math.min(width, height) / 2;
+  return (
+    <Shapes area={area}>
+      <Line
+        x1={half}
+        y1={half}
+        x2={width - half}
+        y2={height - half}
+        stroke={LIGHT.thread}
+        strokeWidth={1.6}
+        strokeDasharray="4.5 4.5"
+        strokeLinecap="round"
+      />
+    </Shapes>
+  );
+}
+
+function Symbol({ of, area, tone }: { of: LucideIcon; area: Area; tone?: Tone }): ReactElement {
+  const style = useArea(area);
+  return (
+    <View style={style}>
+      <Icon of={of} size={style.width} tone={tone} />
+    </View>
+  );
+}
+
+export function Weather({
+  weather,
+  area: [left, top, width, height],
+}: Pick<CardContent, 'weather'> & { area: Area }): ReactElement | null {
+  if (!weather) return null;
+  return (
+    <>
+      <Symbol of={weatherIcon(weather.sky)} area={[left, top, 13, 13]} />
+      <Words area={[left + 18, top, width - 18, height]} size={10} least={7} align="left" drop={0}>
+        {weather.words}
+      </Words>
+    </>
+  );
+}
+
+export const MARK_WIDTH = 88;
+
+export function Mark({ left, top, tone }: { left: number; top: number; tone: Tone }): ReactElement {
+  return (
+    <>
+      <Symbol of={Tag} area={[left, top + 1.5, 9, 9]} tone={tone} />
+      <Words area={[left + 12, top, MARK_WIDTH - 12, 12]} size={8} font="semibold" tone={tone} align="left">
+        {APP_NAME}
+      </Words>
+    </>
+  );
+}
+
+/** The page number, the small print and the free mark along the foot of a card. */
+export function Foot({ content, top }: { content: CardContent; top: number }): ReactElement {
+  const pageWidth = content.page ? 28 : 0;
+  return (
+    <>
+      <Words area={[16, top, pageWidth, 16]} size={8} font="semibold" align="left">
+        {content.page}
+      </Words>
+      <Words area={[16 + pageWidth, top, 236 - pageWidth, 16]} size={7} least={5.5} tone="muted" align="left">
+        {content.smallPrint}
+      </Words>
+      {content.hasMark && <Mark left={348 - MARK_WIDTH} top={top + 2} tone="thread" />}
+    </>
+  );
+}
+
+interface CaptionProps {
+  look: LookContent;
+  area: Area;
+  align?: Align;
+}
+
+/** A look's heading over its details, sized by the area's height. */
+export function Caption({ look, area: [left, top, width, height], align }: CaptionProps): ReactElement {
+  const upper = height * 0.58;
+  return (
+    <>
+      <Words
+        area={[left, top, width, upper]}
+        size={upper * 0.95}
+        least={upper * 0.48}
+        font="serif"
+        align={align}
+        drop={1}
+      >
+        {look.heading}
+      </Words>
+      <Words
+        area={[left, top + upper, width, height - upper]}
+        size={Math.min(height * 0.32, 11)}
+        least={5.5}
+        tone="muted"
+        align={align}
+      >
+        {look.detail}
+      </Words>
+    </>
+  );
+}
+
+/** A flat-lay with its caption beneath. */
+export function CaptionedLook({
+  look,
+  area: [left, top, width, height],
+  caption,
+}: CaptionProps & { caption: number }): ReactElement {
+  return (
+    <>
+      <Pieces area={[left, top, width, height - caption]} pieces={look.pieces} />
+      <Caption look={look} area={[left + 3, top + height - caption, width - 6, caption]} />
+    </>
+  );
+}
+
+/** "3 looks, 9 pieces" over a stitch and the weather. */
+export function Tally({
+  content: { counts, weather },
+  left,
+  top,
+  width,
+  size,
+}: {
+  content: CardContent;
+  left: number;
+  top: number;
+  width: number;
+  size: number;
+}): ReactElement {
+  const below = top + counts.length * size + size * 0.3;
+  return (
+    <>
+      {counts.map((count, index) => {
+        const isLast = index === counts.length - 1;
+        return (
+          <Words
+            key={count}
+            area={[left, top + index * size, width, size]}
+            size={size}
+            font={isLast ? 'italic' : 'serif'}
+            align="left"
+          >
+            {isLast ? count : `${count},`}
+          </Words>
+        );
+      })}
+      <Stitch area={[left, below, width, 2]} />
+      <Weather weather={weather} area={[left, below + 10, width, 40]} />
+    </>
+  );
+}
