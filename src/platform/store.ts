@@ -28,6 +28,8 @@ const OUTCOMES: Partial<Record<string, NoReceipt>> = {
 };
 const outcomeOf = (error: unknown): NoReceipt => OUTCOMES[(error as { code?: string }).code ?? ''] ?? 'refused';
 
+const LISTENER_WAIT_MS = 1500;
+
 let isConnected = false;
 
 async function connect(): Promise<void> {
@@ -84,7 +86,9 @@ async function buy(sku: string, installId: string): Promise<Receipt | NoReceipt>
       listeners.forEach(listener => listener.remove());
       resolve(outcome);
     }
-    requestPurchase({ type: 'subs', request }).catch(error => settle(outcomeOf(error)));
+    // On iOS the request ends with the sheet, and no listener hears of a transaction that was reported before.
+    const giveUp = () => Platform.OS === 'ios' && setTimeout(() => settle('unknown'), LISTENER_WAIT_MS);
+    requestPurchase({ type: 'subs', request }).then(giveUp, error => settle(outcomeOf(error)));
   });
 }
 

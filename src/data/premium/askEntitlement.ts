@@ -27,7 +27,7 @@ export async function askEntitlement(
   const answer = toEntitlement(await callBilling(path, entitlementResponse, body));
   const meanwhile = currentEntitlement();
   // A check that was slow must not undo a purchase that overtook it.
-  if (path === '/entitlement' && meanwhile !== before && meanwhile?.premium) return true;
+  if (path !== '/test-store/end' && !answer.premium && meanwhile !== before && meanwhile?.premium) return true;
   await saveEntitlement(answer);
   return answer.premium;
 }

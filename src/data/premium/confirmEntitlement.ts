@@ -1,23 +1,27 @@
 import { deviceStore } from '../../platform/store';
+import type { Till } from '../../platform/Till';
 import { askEntitlement } from './askEntitlement';
+import { isRefusal } from './callBilling';
 import { premiumReceipts, presentReceipts } from './presentReceipts';
 import { testTill } from './testTill';
 
 /** Delivers what an earlier run left undelivered, and brings a subscription along to a new phone without being asked. */
-async function presentAll(isPremium: boolean): Promise<void> {
-  const tills = deviceStore ? [deviceStore, testTill] : [testTill];
-  await Promise.allSettled(
-    tills.map(async till => {
-      const receipts = await premiumReceipts(till);
-      await presentReceipts(till.name, isPremium ? receipts.filter(receipt => receipt.finish) : receipts);
-    }),
-  );
+async function catchUp(till: Till, isPremium: boolean): Promise<void> {
+  // A phone may have no store, or nobody signed in to it.
+  const receipts = await premiumReceipts(till).catch(() => []);
+  try {
+    await presentReceipts(till.name, isPremium ? receipts.filter(receipt => receipt.finish) : receipts);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+  }
 }
 
-/** Brings the kept entitlement up to date. False if the backend gave no answer, in which case the kept one stays in use. */
+/** Brings the kept entitlement up to date. False if the backend left a question open; what was kept then stays in use. */
 export async function confirmEntitlement(): Promise<boolean> {
   try {
-    await presentAll(await askEntitlement('/entitlement'));
+    const isPremium = await askEntitlement('/entitlement');
+    await catchUp(testTill, isPremium);
+    if (deviceStore) await catchUp(deviceStore, isPremium);
     return true;
   } catch {
     return false;

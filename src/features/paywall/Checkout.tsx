@@ -1,7 +1,8 @@
 import { Clock, FlaskConical } from 'lucide-react-native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { buyPremium, type PurchaseOutcome } from '../../data/premium/buyPremium';
+import { confirmEntitlement } from '../../data/premium/confirmEntitlement';
 import { type RestoreOutcome, restorePremium } from '../../data/premium/restorePremium';
 import type { Shop } from '../../data/premium/useOffers';
 import { useText } from '../../i18n/locale';
@@ -14,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { OfferChoice } from './OfferChoice';
 import { priceText } from './priceText';
 
+const RECHECK_MS = 10_000;
 const STORE_NAMES = { apple: 'App Store', google: 'Google Play' };
 
 export function Checkout({ till, offers }: NonNullable<Shop>): ReactElement {
@@ -22,6 +24,12 @@ export function Checkout({ till, offers }: NonNullable<Shop>): ReactElement {
   const [busy, setBusy] = useState<'buying' | 'restoring' | null>(null);
   const [unsettled, setUnsettled] = useState<keyof typeof text.unsettled | null>(null);
   const chosen = offers.find(offer => offer.productId === productId) ?? offers[0]!;
+
+  useEffect(() => {
+    if (!unsettled) return;
+    const timer = setInterval(confirmEntitlement, RECHECK_MS);
+    return () => clearInterval(timer);
+  }, [unsettled]);
 
   async function run(doing: 'buying' | 'restoring', action: Promise<PurchaseOutcome | RestoreOutcome>) {
     setBusy(doing);
