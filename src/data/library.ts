@@ -23,6 +23,8 @@ export const useLooks = (): Library['looks'] => useLibrary(library => library.lo
 export const usePlans = (): Library['plans'] => useLibrary(library => library.plans);
 export const usePlan = (id: string): Plan | undefined => useLibrary(library => library.plans.get(id));
 
+export const currentStamp = (): Stamp => ({ newId, now: new Date().toISOString() });
+
 export type MakeChange = (library: Library, stamp: Stamp) => Change;
 export type SaveFailure = 'diskFull' | 'failed';
 export type Outcome =
@@ -40,7 +42,7 @@ export function failureReason(error: unknown): SaveFailure {
 /** Shows a change at once, then writes it in one transaction. If that fails, the screens go back to what is stored. */
 export function commit(make: MakeChange): Promise<Outcome> {
   const before = currentLibrary();
-  const after = applyChange(before, make(before, { newId, now: new Date().toISOString() }));
+  const after = applyChange(before, make(before, currentStamp()));
   const failureWhenMade = lastFailure;
   queryClient.setQueryData(libraryQuery.queryKey, after);
   unwritten++;

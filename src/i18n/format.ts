@@ -37,7 +37,7 @@ export interface Format extends Pick<Settings, 'unit' | 'weightUnit'> {
   number(value: number, decimals?: number): string;
   percent(percent: number): string;
   /** "24°" in the chosen unit, or a dash when unknown. */
-  temperature(celsius: number | null): string;
+  temperature: (celsius: number | null) => string;
   weight(grams: number): string;
   list(words: readonly string[]): string;
 }

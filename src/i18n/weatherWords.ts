@@ -1,4 +1,5 @@
 import type { DayWeather } from '../domain/weather/dayWeather';
+import { skyOf } from '../domain/weather/sky';
 import { currentFormat, currentText } from './locale';
 import { weatherText } from './texts/weather';
 
@@ -8,4 +9,25 @@ export function temperatureWords(weather: DayWeather, celsius: number | null = w
   if (weather.feel) return `${text.feel[weather.feel]}, ${text.yours}`;
   const figure = currentFormat().temperature(celsius);
   return weather.source === 'typical' ? `≈${figure} ${text.typical}` : figure;
+}
+
+/** The chance of rain in a figure, or in the user's own word. Null when unknown. */
+export function rainWords({ source, rainChance }: DayWeather): string | null {
+  const text = currentText(weatherText);
+  if (rainChance === null) return null;
+  if (source === 'expected') return rainChance > 0 ? text.wet : text.dry;
+  return (source === 'typical' ? '≈' : '') + text.rainChance(currentFormat().percent(rainChance));
+}
+
+/** A day's weather as one line. */
+export function dayWeatherWords(weather: DayWeather): string {
+  const text = currentText(weatherText);
+  const { temperature } = currentFormat();
+  const figures = weather.feel
+    ? text.feel[weather.feel]
+    : text.highLow(temperature(weather.high), temperature(weather.low));
+  const source = { forecast: '', expected: text.yours, typical: text.typical }[weather.source];
+  return [weather.code !== null && text.sky[skyOf(weather)], figures, rainWords(weather), source]
+    .filter(Boolean)
+    .join(', ');
 }

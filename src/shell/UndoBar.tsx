@@ -1,9 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { today } from '../data/clock';
 import { undoOf, useLibrary } from '../data/library';
 import { offerUndo, type UndoOffer, useUndoOffer } from '../data/undoOffer';
+import { usedOf } from '../domain/premium/limits';
 import { saveChange } from '../features/shared/saveChange';
+import { useLimitGate } from '../features/shared/useLimitGate';
 import { useText } from '../i18n/locale';
 import { commonText } from '../i18n/texts/common';
 import { Button } from '../ui/Button';
@@ -15,6 +18,7 @@ const OFFER_MS = 8000;
 
 function Offer({ offer }: { offer: UndoOffer }): ReactElement | null {
   const common = useText(commonText);
+  const gate = useLimitGate();
   const inverse = useColours() === DARK ? LIGHT : DARK;
   const { side } = useLayout();
   const { bottom } = useSafeAreaInsets();
@@ -27,6 +31,8 @@ function Offer({ offer }: { offer: UndoOffer }): ReactElement | null {
   }, [offer]);
 
   async function undo() {
+    const woken = usedOf('plans', offer.before, today()) - usedOf('plans', offer.after, today());
+    if (woken > 0 && !(await gate.admit('plans', woken))) return;
     await saveChange(library => undoOf(offer, library) ?? {});
     if (useUndoOffer.getState().offer === offer) offerUndo(null);
   }

@@ -1,5 +1,6 @@
 import { today } from '../data/clock';
 import { currentLibrary } from '../data/library';
+import { keepSweepingPhotos } from '../data/photos/sweepPhotos';
 import { watchEntitlement } from '../data/premium/watchEntitlement';
 import { currentSettings } from '../data/settings';
 import { pruneWeather } from '../data/weather/storedWeather';
@@ -22,6 +23,6 @@ export function startChores(): () => void {
   startMonitoring();
   void preloadScreens();
   void pruneWeather(currentLibrary().plans.values(), today());
-  const stops = [watchEntitlement(), onForegroundChange(() => applyLocale(currentSettings()))];
+  const stops = [watchEntitlement(), keepSweepingPhotos(), onForegroundChange(() => applyLocale(currentSettings()))];
   return () => stops.forEach(stop => stop());
 }

@@ -39,8 +39,15 @@ export function Body({
   );
 }
 
+interface BarProps {
+  children: ReactNode;
+  line?: boolean;
+  /** For links, which bring their own room. */
+  tight?: boolean;
+}
+
 /** A row of actions that stays under the thumb, clear of the home bar. */
-export function BottomBar({ children, line }: { children: ReactNode; line?: boolean }): ReactElement {
+export function BottomBar({ children, line, tight }: BarProps): ReactElement {
   const colours = useColours();
   const { side, largeText } = useLayout();
   const { bottom } = useSafeAreaInsets();
@@ -49,7 +56,7 @@ export function BottomBar({ children, line }: { children: ReactNode; line?: bool
       style={[
         styles.bar,
         !largeText && box.row,
-        { paddingHorizontal: side, paddingBottom: Math.max(bottom, 12) },
+        { paddingHorizontal: side, paddingTop: tight ? 2 : 10, paddingBottom: Math.max(bottom, tight ? 2 : 12) },
         line && { borderTopWidth: 1, borderColor: colours.line },
       ]}
     >
@@ -58,4 +65,4 @@ export function BottomBar({ children, line }: { children: ReactNode; line?: bool
   );
 }
 
-const styles = StyleSheet.create({ bar: { gap: 8, paddingTop: 10, justifyContent: 'center' } });
+const styles = StyleSheet.create({ bar: { gap: 8, justifyContent: 'center' } });

@@ -27,3 +27,8 @@ export function Title({ children, level, variant = 'heading', ...rest }: Props):
 }
 
 const styles = StyleSheet.create({ ampersand: { fontFamily: FONTS.italic } });
+
+/** The largest title size at which a plan's name takes about one line, or at the smallest, a few. */
+export function titleSize(title: string, width: number): number {
+  return [44, 36].find(size => title.length * size * 0.39 <= width) ?? 30;
+}

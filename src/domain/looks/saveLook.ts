@@ -1,11 +1,16 @@
 import type { Change } from '../change';
 import type { Library, Look, Plan, Stamp } from '../model';
 
-export function slotsWearing(plans: Iterable<Plan>, lookId: string): number {
-  let count = 0;
-  for (const plan of plans) for (const slot of plan.slots) if (slot.lookId === lookId) count++;
-  return count;
+/** In how many slots each look is worn. */
+export function timesPlanned(plans: Iterable<Plan>): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const plan of plans) {
+    for (const { lookId } of plan.slots) if (lookId !== null) counts.set(lookId, (counts.get(lookId) ?? 0) + 1);
+  }
+  return counts;
 }
+
+export const slotsWearing = (plans: Iterable<Plan>, lookId: string): number => timesPlanned(plans).get(lookId) ?? 0;
 
 /** A plan's new state, or its removal, together with the unnamed looks that nothing wears any more. Named looks stay saved. */
 export function withoutStrayLooks(library: Library, before: Plan, after: Plan | null, looks: Look[] = []): Change {

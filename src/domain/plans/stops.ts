@@ -1,5 +1,5 @@
 import { addDays, type IsoDate } from '../dates';
-import type { Plan, Stop } from '../model';
+import type { Place, Plan, Stop } from '../model';
 
 export function stopOn(plan: Pick<Plan, 'stops'>, date: IsoDate): Stop | undefined {
   return plan.stops.filter(stop => stop.startDate <= date).at(-1) ?? plan.stops[0];
@@ -22,4 +22,9 @@ export function fitStops(stops: readonly Stop[], startDate: IsoDate, endDate: Is
 /** Each place once, in the order it is reached. */
 export function placeNames(plan: Pick<Plan, 'stops'>): string[] {
   return [...new Set(plan.stops.map(stop => stop.name))];
+}
+
+/** Region and country, which tell two Springfields apart. */
+export function whereabouts({ name, region, country }: Place): string {
+  return [region, country].filter(part => part && part !== name).join(', ');
 }

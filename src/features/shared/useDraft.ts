@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { readDocument, writeDocument } from '../../data/documents';
-import { currentText } from '../../i18n/locale';
-import { commonText } from '../../i18n/texts/common';
 import { onForegroundChange } from '../../platform/foreground';
-import { confirm } from '../../ui/confirm';
+import { confirmDiscard } from './confirmDiscard';
 
 interface Stored<T> {
   /** What the editor opened on. A draft of something that has changed since is stale. */
@@ -84,13 +82,8 @@ export function useDraft<T extends object>(key: string, initial: T): Draft<T> {
       setRestored(false);
     },
     async close() {
-      const { discardTitle, discard, keepEditing } = currentText(commonText);
       const isChanged = JSON.stringify(value) !== opening.base;
-      if (
-        isChanged &&
-        !(await confirm({ title: discardTitle, action: discard, cancel: keepEditing, destructive: true }))
-      )
-        return;
+      if (isChanged && !(await confirmDiscard())) return;
       finish();
       navigation.goBack();
     },

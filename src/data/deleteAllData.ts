@@ -1,0 +1,22 @@
+import { changeBetween, EMPTY_LIBRARY } from '../domain/change';
+import { forgetCaptures } from '../platform/capturedFiles';
+import { photoFiles } from '../platform/photoFiles';
+import { listDocuments, writeDocument } from './documents';
+import { stopImport } from './importPhotos';
+import { commit } from './library';
+import { queryClient } from './queryClient';
+import { offerUndo } from './undoOffer';
+
+/** Rows first, then files, so that no piece is ever left without its photo. Premium and the settings stay. */
+export async function deleteAllData(): Promise<void> {
+  await stopImport();
+  offerUndo(null);
+  const outcome = await commit(library => changeBetween(library, EMPTY_LIBRARY));
+  if (!outcome.ok) throw outcome.error;
+  for (const scope of ['draft', 'weather'] as const) {
+    for (const [key] of listDocuments(scope)) await writeDocument(scope, key, null);
+  }
+  queryClient.removeQueries({ queryKey: ['places'] });
+  for (const file of await photoFiles.list()) await photoFiles.remove(file);
+  await forgetCaptures();
+}

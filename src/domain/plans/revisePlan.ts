@@ -1,0 +1,60 @@
+import { addDays, daysBetween, eachDay, type IsoDate } from '../dates';
+import type { Plan, Slot, Stamp } from '../model';
+import { cleanForm, newSlot, type PlanForm } from './createPlan';
+import { sortSlots } from './slots';
+
+export type Dates = Pick<Plan, 'startDate' | 'endDate'>;
+
+export const MAX_DAYS = 60;
+export const dayCount = ({ startDate, endDate }: Dates): number => daysBetween(startDate, endDate) + 1;
+
+/** How many days a plan's contents move: with it when it moves whole or clear of its old dates, else not at all. */
+export function shiftBetween(from: Dates, to: Dates): number {
+  const overlaps = to.startDate <= from.endDate && from.startDate <= to.endDate;
+  return dayCount(from) === dayCount(to) || !overlaps ? daysBetween(from.startDate, to.startDate) : 0;
+}
+
+const isUntouched = (slot: Slot) =>
+  slot.lookId === null && slot.label === null && slot.time === null && slot.dressCode === null;
+
+export interface Revision {
+  plan: Plan;
+  /** Slots that held something and fall outside the new dates, as they were. Their looks stay saved. */
+  lost: Slot[];
+}
+
+export function revisePlan(plan: Plan, form: PlanForm, stamp: Stamp): Revision {
+  const shift = shiftBetween(plan, form);
+  const moved = (date: IsoDate) => addDays(date, shift);
+  const fits = (date: IsoDate) => moved(date) >= form.startDate && moved(date) <= form.endDate;
+  const switched = form.kind !== plan.kind;
+  const ownKind = form.kind === 'trip' ? 'day' : 'moment';
+
+  const slots = plan.slots
+    .filter(slot => fits(slot.date) && !(switched && slot.kind !== ownKind && isUntouched(slot)))
+    .map(slot => (shift ? { ...slot, date: moved(slot.date) } : slot));
+
+  if (form.kind === 'trip') {
+    const dressed = new Set(slots.filter(slot => slot.kind === 'day').map(slot => slot.date));
+    // A day that the user deleted stays deleted.
+    const isNew = (date: IsoDate) => switched || date < moved(plan.startDate) || date > moved(plan.endDate);
+    const added = eachDay(form.startDate, form.endDate).filter(date => isNew(date) && !dressed.has(date));
+    slots.push(...added.map(date => newSlot('day', date, stamp)));
+  } else if (slots.length === 0) {
+    slots.push(newSlot('moment', form.startDate, stamp));
+  }
+
+  return {
+    lost: plan.slots.filter(slot => !fits(slot.date) && !isUntouched(slot)),
+    plan: {
+      ...plan,
+      ...cleanForm(form),
+      slots: sortSlots(slots),
+      expectations: plan.expectations
+        .filter(({ date }) => fits(date))
+        .map(each => ({ ...each, date: moved(each.date) })),
+      washDates: plan.washDates.filter(fits).map(moved),
+      updatedAt: stamp.now,
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+import { aPlan } from '../../../test/data/build';
+import { addDays, eachDay } from '../dates';
+import { needsRefresh, planWeather } from './planWeather';
+
+const stop = (timezone, startDate, latitude = 1) => ({
+  id: timezone,
+  name: timezone,
+  startDate,
+  position: { latitude, longitude: 0, timezone },
+});
+const figures = high => ({ high, low: 5, rainChance: 10, code: 1 });
+const forecastFrom = (first, high) => ({
+  fetchedAt: '2027-06-10T08:00:00.000Z',
+  days: Object.fromEntries(eachDay(first, addDays(first, 15)).map(date => [date, figures(high)])),
+});
+const sources = { forecast: ({ latitude }) => forecastFrom('2027-06-10', 20 + latitude), typical: () => figures(30) };
+const noon = new Date('2027-06-10T12:00:00Z');
+const outline = weather => weather.days.map(day => `${day.reach} ${day.weather?.source ?? '-'}`);
+
+test('the forecast reaches today + 15, and past days have no weather', () => {
+  const plan = aPlan({ startDate: '2027-06-09', endDate: '2027-06-26', stops: [stop('Europe/Lisbon', '2027-06-09')] });
+  const days = outline(planWeather(plan, sources, noon, '2027-06-10'));
+  expect([days[0], days[1], days[16], days[17]]).toEqual([
+    'past -',
+    'within forecast',
+    'within forecast',
+    'beyond typical',
+  ]);
+});
+
+test('a forecast is trusted over the user, and the user over what is typical', () => {
+  const expectations = ['2027-06-25', '2027-06-26'].map(date => ({ date, feel: 'cold', wet: true }));
+  const plan = aPlan({
+    startDate: '2027-06-25',
+    endDate: '2027-06-27',
+    stops: [stop('Europe/Lisbon', '2027-06-25')],
+    expectations,
+  });
+  expect(outline(planWeather(plan, sources, noon, '2027-06-10'))).toEqual([
+    'within forecast',
+    'beyond expected',
+    'beyond typical',
+  ]);
+});
+
+test('each day has the weather of its own stop', () => {
+  const plan = aPlan({ stops: [stop('Europe/Lisbon', '2027-06-10', 1), stop('Europe/Madrid', '2027-06-12', 9)] });
+  expect(planWeather(plan, sources, noon, '2027-06-10').days.map(day => day.weather.high)).toEqual([21, 21, 29]);
+});
+
+test('across the date line, a day that is over there but not here keeps its weather', () => {
+  const plan = aPlan({ endDate: '2027-06-26', stops: [stop('Pacific/Auckland', '2027-06-10')] });
+  const days = outline(planWeather(plan, sources, new Date('2027-06-10T20:00:00Z'), '2027-06-10'));
+  expect([days[0], days[16]]).toEqual(['past forecast', 'within -']);
+});
+
+test('a forecast is fetched again after three hours, or for a day it lacks', () => {
+  const forecast = forecastFrom('2027-06-10', 20);
+  const at = time => Date.parse(`2027-06-10T${time}Z`);
+  expect(needsRefresh(forecast, ['2027-06-12'], at('11:00'))).toBe(false);
+  expect(needsRefresh(forecast, ['2027-06-12'], at('11:01'))).toBe(true);
+  expect(needsRefresh(forecast, ['2027-06-26'], at('09:00'))).toBe(true);
+});

@@ -1,0 +1,182 @@
+import { Bookmark, WandSparkles } from 'lucide-react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { currentLibrary, useLibrary, usePieces, usePlan } from '../../data/library';
+import { usePlanWeather, useWeatherRefresh } from '../../data/weather/usePlanWeather';
+import { lookHints } from '../../domain/looks/hints';
+import { planPieces } from '../../domain/looks/lookPieces';
+import type { Plan, Slot } from '../../domain/model';
+import { stopOn } from '../../domain/plans/stops';
+import { CATEGORIES, type Category } from '../../domain/wardrobe/garments';
+import { useFormat, useText } from '../../i18n/locale';
+import { commonText } from '../../i18n/texts/common';
+import { looksText } from '../../i18n/texts/looks';
+import { showToast } from '../../platform/toast';
+import { Button } from '../../ui/Button';
+import { box, useLayout } from '../../ui/layout';
+import { Menu } from '../../ui/Menu';
+import { NavBar } from '../../ui/NavBar';
+import { BottomBar, Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import type { ScreenProps } from '../routes';
+import { CategoryChips } from '../shared/CategoryChips';
+import { DraftNotice } from '../shared/DraftNotice';
+import { Gone } from '../shared/Gone';
+import { PieceGrid } from '../shared/PieceGrid';
+import { useSuggestLook } from '../shared/useSuggestLook';
+import { WeatherCredit } from '../shared/WeatherCredit';
+import { HintBar } from './HintBar';
+import { NoPieces } from './NoPieces';
+import { SavedLookSheet } from './SavedLookSheet';
+import { Stage } from './Stage';
+import { formOf, useLookForm } from './useLookForm';
+
+function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
+  const text = useText(looksText);
+  const common = useText(commonText);
+  const format = useFormat();
+  const { width, side, height, largeText } = useLayout('wide');
+  const wardrobe = usePieces();
+  const hasLooks = useLibrary(library => library.looks.size > 0);
+  const planWeather = usePlanWeather(plan);
+  useWeatherRefresh(planWeather);
+  const weather = planWeather.byDate.get(slot.date);
+  const { draft, pieces, nameError, toggle, save, sharedBy, dismissShared } = useLookForm(plan.id, slot);
+  const suggestLook = useSuggestLook(plan, slot);
+  const [category, setCategory] = useState<Category | null>(null);
+  const [picksSaved, setPicksSaved] = useState(false);
+
+  const [inPlan] = useState(
+    () =>
+      new Set(planPieces(currentLibrary(), { slots: plan.slots.filter(each => each !== slot) }).map(piece => piece.id)),
+  );
+  // In the order of getting dressed, and within a category what is packed already comes first.
+  const choices = useMemo(() => {
+    const all = [...wardrobe.values()].reverse();
+    const ordered = [...all.filter(piece => inPlan.has(piece.id)), ...all.filter(piece => !inPlan.has(piece.id))];
+    return (category ? [category] : CATEGORIES).flatMap(each => ordered.filter(piece => piece.category === each));
+  }, [wardrobe, category, inPlan]);
+  const selected = useMemo(() => new Set(draft.value.pieceIds), [draft.value.pieceIds]);
+  const hints = lookHints(pieces, plan, slot, weather);
+
+  async function suggest() {
+    const suggestion = await suggestLook();
+    if ('missing' in suggestion) showToast(suggestion.missing);
+    else draft.update(suggestion);
+  }
+
+  const sideBySide = width >= 680;
+  // On a short screen the look scrolls away with the grid, or it would leave no room for it.
+  const scrollsAway = !sideBySide && (largeText || height < 640);
+  const stageWidth = sideBySide ? Math.round(width * 0.42) : width;
+  const gridSide = sideBySide ? 20 : side;
+  const stage = (
+    <View style={styles.stage}>
+      <DraftNotice draft={draft} />
+      <Stage
+        pieces={pieces}
+        name={draft.value.name}
+        width={stageWidth}
+        height={Math.round(sideBySide ? stageWidth * 1.15 : Math.min(Math.max(height * 0.34, 210), 380))}
+        onName={name => draft.update({ name })}
+        onRemove={toggle}
+        hintBar={(weather || hints.length > 0) && <HintBar slot={slot} weather={weather} hints={hints} />}
+      />
+      {nameError && (
+        <Text role="alert" variant="small" tone="danger">
+          {nameError}
+        </Text>
+      )}
+      {weather && weather.source !== 'expected' && (
+        <View style={styles.credit}>
+          <WeatherCredit />
+        </View>
+      )}
+    </View>
+  );
+  const chips = wardrobe.size > 0 && <CategoryChips value={category} onChange={setCategory} side={gridSide} />;
+
+  return (
+    <Screen>
+      <NavBar
+        leave="close"
+        measure="wide"
+        onLeave={draft.close}
+        title={[format.day(slot.date), slot.label ?? stopOn(plan, slot.date)?.name].filter(Boolean).join(' · ')}
+      >
+        <Button small title={common.save} onPress={() => save()} />
+      </NavBar>
+      <View style={[box.fill, sideBySide && [styles.sideBySide, { paddingLeft: side, paddingRight: side - gridSide }]]}>
+        {sideBySide ? (
+          <ScrollView style={styles.column}>{stage}</ScrollView>
+        ) : (
+          !scrollsAway && <View style={{ paddingHorizontal: side }}>{stage}</View>
+        )}
+        <View style={box.fill}>
+          {!scrollsAway && chips}
+          <PieceGrid
+            pieces={choices}
+            width={sideBySide ? width - stageWidth - gridSide : width}
+            side={gridSide}
+            selected={selected}
+            noteOf={inPlan.size > 0 ? piece => (inPlan.has(piece.id) ? text.inPlan : '') : undefined}
+            header={
+              scrollsAway ? (
+                <>
+                  {stage}
+                  <View style={{ marginHorizontal: -side }}>{chips}</View>
+                </>
+              ) : (
+                <View style={styles.gap} />
+              )
+            }
+            empty={<NoPieces />}
+            onPress={toggle}
+          />
+        </View>
+      </View>
+      {wardrobe.size > 0 && (
+        <BottomBar line tight>
+          {hasLooks && (
+            <Button
+              kind="link"
+              icon={Bookmark}
+              title={text.useSaved}
+              onPress={() => setPicksSaved(true)}
+              style={styles.link}
+            />
+          )}
+          <Button kind="link" icon={WandSparkles} title={text.suggest} onPress={suggest} style={styles.link} />
+        </BottomBar>
+      )}
+      {picksSaved && (
+        <SavedLookSheet onPick={look => draft.update(formOf(look))} onClose={() => setPicksSaved(false)} />
+      )}
+      {sharedBy !== null && (
+        <Menu
+          title={text.sharedTitle}
+          onClose={dismissShared}
+          items={[
+            { title: text.onlyHere, tone: 'thread', onPress: () => save(false) },
+            { title: text.everywhere(sharedBy), onPress: () => save(true) },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function LookBuilderScreen({ route }: ScreenProps<'LookBuilder'>): ReactElement {
+  const plan = usePlan(route.params.planId);
+  const slot = plan?.slots.find(each => each.id === route.params.slotId);
+  return plan && slot ? <LookBuilder key={slot.id} plan={plan} slot={slot} /> : <Gone />;
+}
+
+const styles = StyleSheet.create({
+  stage: { gap: 6, paddingTop: 2, paddingBottom: 8 },
+  credit: { alignItems: 'flex-end', marginTop: -6, marginBottom: -12 },
+  sideBySide: { flexDirection: 'row' },
+  column: { flexGrow: 0, flexShrink: 0 },
+  gap: { height: 6 },
+  link: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,89 @@
+import { Trash2 } from 'lucide-react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { currentLibrary, useLooks } from '../../data/library';
+import { lookPieces } from '../../domain/looks/lookPieces';
+import { slotsWearing } from '../../domain/looks/saveLook';
+import type { Look } from '../../domain/model';
+import { cleanText, MAX_LENGTH } from '../../domain/text';
+import { useText } from '../../i18n/locale';
+import { textError } from '../../i18n/textError';
+import { commonText } from '../../i18n/texts/common';
+import { looksText } from '../../i18n/texts/looks';
+import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
+import { Field } from '../../ui/Field';
+import { useLayout } from '../../ui/layout';
+import { NavBar } from '../../ui/NavBar';
+import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import type { ScreenProps } from '../routes';
+import { saveChange } from '../shared/saveChange';
+import { SavedLookGrid } from './SavedLookGrid';
+
+function LookSheet({ look, onClose }: { look: Look; onClose: () => void }): ReactElement {
+  const text = useText(looksText);
+  const common = useText(commonText);
+  const [name, setName] = useState(look.name ?? '');
+  const error = textError(name, MAX_LENGTH.lookName, false);
+
+  async function rename() {
+    if (!error && (await saveChange(() => ({ put: { looks: [{ ...look, name: cleanText(name) || null }] } }))))
+      onClose();
+  }
+
+  async function remove() {
+    const planned = slotsWearing(currentLibrary().plans.values(), look.id);
+    onClose();
+    if (
+      planned > 0 &&
+      !(await confirm({
+        title: text.deleteTitle,
+        message: text.deleteMessage(planned),
+        action: text.deleteLook,
+        destructive: true,
+      }))
+    )
+      return;
+    await saveChange(() => ({ remove: { looks: [look.id] } }), { undo: text.lookDeleted });
+  }
+
+  const footer = (
+    <>
+      <Button title={common.save} onPress={rename} />
+      <Button kind="danger" icon={Trash2} title={text.deleteLook} onPress={remove} />
+    </>
+  );
+  return (
+    <Sheet title={look.name ?? text.unnamed} onClose={onClose} footer={footer}>
+      <Text variant="small" tone="muted">
+        {lookPieces(currentLibrary(), look.id)
+          .map(piece => piece.name)
+          .join(', ') || common.emptyLook}
+      </Text>
+      <Field
+        optional
+        label={text.lookName}
+        value={name}
+        error={error}
+        onChangeText={setName}
+        onSubmitEditing={() => void rename()}
+      />
+    </Sheet>
+  );
+}
+
+export function SavedLooksScreen({ navigation }: ScreenProps<'SavedLooks'>): ReactElement {
+  const text = useText(looksText);
+  const { width, side } = useLayout('wide');
+  const looks = useLooks();
+  const all = useMemo(() => [...looks.values()], [looks]);
+  const [opened, setOpened] = useState<Look | null>(null);
+  return (
+    <Screen>
+      <NavBar leave="back" measure="wide" title={text.savedLooks} onLeave={() => navigation.goBack()} />
+      <SavedLookGrid looks={all} width={width} side={side} onPress={setOpened} />
+      {opened && <LookSheet look={opened} onClose={() => setOpened(null)} />}
+    </Screen>
+  );
+}

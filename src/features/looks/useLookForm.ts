@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { currentLibrary, usePieces } from '../../data/library';
+import { piecesById } from '../../domain/looks/lookPieces';
+import { isSameLook, saveLook, slotsWearing } from '../../domain/looks/saveLook';
+import type { Look, Piece, Slot } from '../../domain/model';
+import { cleanText, MAX_LENGTH } from '../../domain/text';
+import { useText } from '../../i18n/locale';
+import { textError } from '../../i18n/textError';
+import { looksText } from '../../i18n/texts/looks';
+import { showToast } from '../../platform/toast';
+import { saveChange } from '../shared/saveChange';
+import { type Draft, useDraft } from '../shared/useDraft';
+import { useOnce } from '../shared/useOnce';
+
+interface Form {
+  name: string;
+  pieceIds: readonly string[];
+  sourceId: string | null;
+}
+
+export function formOf(look: Look | undefined): Form {
+  return { name: look?.name ?? '', pieceIds: look?.pieceIds ?? [], sourceId: look?.id ?? null };
+}
+
+interface LookFormState {
+  draft: Draft<Form>;
+  pieces: Piece[];
+  nameError: string | null;
+  toggle: (piece: Piece) => void;
+  /** Without `everywhere`, a changed look that other slots wear sets `sharedBy` instead of saving. */
+  save: (everywhere?: boolean) => Promise<void>;
+  sharedBy: number | null;
+  dismissShared: () => void;
+}
+
+export function useLookForm(planId: string, slot: Slot): LookFormState {
+  const text = useText(looksText);
+  const navigation = useNavigation();
+  const wardrobe = usePieces();
+  const once = useOnce();
+  const draft = useDraft(`look/${planId}/${slot.id}`, formOf(currentLibrary().looks.get(slot.lookId ?? '')));
+  const { value, update } = draft;
+  const pieces = useMemo(() => piecesById(wardrobe, value.pieceIds), [wardrobe, value.pieceIds]);
+  const [sharedBy, setSharedBy] = useState<number | null>(null);
+  const nameError = textError(value.name, MAX_LENGTH.lookName, false);
+
+  const toggle = useCallback(
+    ({ id }: Piece) =>
+      update(({ pieceIds }) => ({
+        pieceIds: pieceIds.includes(id) ? pieceIds.filter(each => each !== id) : [...pieceIds, id],
+      })),
+    [update],
+  );
+
+  async function save(everywhere?: boolean): Promise<boolean> {
+    if (pieces.length === 0) showToast(text.pickOne);
+    if (pieces.length === 0 || nameError) return false;
+    const form = { ...value, name: cleanText(value.name) || null, pieceIds: pieces.map(piece => piece.id) };
+    const { looks, plans } = currentLibrary();
+    const source = looks.get(form.sourceId ?? '');
+    const wearers =
+      source && source.id === slot.lookId && !isSameLook(source, form) ? slotsWearing(plans.values(), source.id) : 0;
+    if (wearers > 1 && everywhere === undefined) {
+      setSharedBy(wearers);
+      return false;
+    }
+    // The plan shows the look at once. Should the write fail, the draft is still there.
+    navigation.goBack();
+    if (await saveChange(saveLook(planId, slot.id, form, everywhere))) draft.finish();
+    return true;
+  }
+
+  return {
+    draft,
+    pieces,
+    nameError,
+    toggle,
+    sharedBy,
+    save: everywhere => once(() => save(everywhere)),
+    dismissShared: () => setSharedBy(null),
+  };
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Instant } from '../../domain/model';
+import { useFormat, useText } from '../../i18n/locale';
+import { weatherText } from '../../i18n/texts/weather';
+import { box } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { WeatherCredit } from '../shared/WeatherCredit';
+
+/** How old the figures are, and whose. */
+export function WeatherFootnote({ fetchedAt }: { fetchedAt: Instant | null }): ReactElement {
+  const text = useText(weatherText);
+  const format = useFormat();
+  return (
+    <View style={[box.wrap, styles.apart]}>
+      {fetchedAt && (
+        <Text variant="caption" size={11} tone="muted">
+          {text.updated(format.moment(fetchedAt))}
+        </Text>
+      )}
+      <WeatherCredit />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ apart: { justifyContent: 'space-between' } });

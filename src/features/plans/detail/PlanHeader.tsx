@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { Plan } from '../../../domain/model';
+import { placeNames } from '../../../domain/plans/stops';
+import type { PlanWeather as Weather } from '../../../domain/weather/planWeather';
+import { useFormat, useText } from '../../../i18n/locale';
+import { commonText } from '../../../i18n/texts/common';
+import { useLayout } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { ON_TAG, TAG_COLOURS, Theme } from '../../../ui/theme';
+import { Title, titleSize } from '../../../ui/Title';
+import { PlanWeather } from './PlanWeather';
+
+interface Props {
+  plan: Plan;
+  weather: Weather;
+  looks: number;
+  pieces: number;
+}
+
+const EDGE = 26;
+
+/** The top of Plan Detail: the lower end of the plan's tag. */
+export function PlanHeader({ plan, weather, looks, pieces }: Props): ReactElement {
+  const common = useText(commonText);
+  const format = useFormat();
+  const { width, side } = useLayout('wide');
+  const colour = TAG_COLOURS[plan.occasion];
+  const full = width + 2 * side;
+  // The strip names the places, where there is one.
+  const place = weather.byDate.size === 0 && placeNames(plan).join(', ');
+  const facts = [
+    plan.isSample && common.sample,
+    format.range(plan.startDate, plan.endDate),
+    place,
+    looks > 0 && common.looksFromPieces(looks, pieces),
+  ];
+
+  return (
+    <View style={styles.header}>
+      <Svg aria-hidden width={full} height={EDGE + 1} style={styles.edge}>
+        <Path fill={colour} d={`M0 0H${full}V1L${full - 16} 17Q${full - 26} 27 ${full - 40} 27H40Q26 27 16 17L0 1Z`} />
+      </Svg>
+      <View style={[styles.ground, { backgroundColor: colour }]} />
+      <Theme value={ON_TAG}>
+        <View style={{ paddingHorizontal: side, gap: 3 }}>
+          <Title variant="display" level={1} size={titleSize(plan.title, width)}>
+            {plan.title}
+          </Title>
+          <Text variant="small" tone="muted">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+          {plan.note !== '' && (
+            <Text variant="small" selectable>
+              {plan.note}
+            </Text>
+          )}
+          <PlanWeather planId={plan.id} weather={weather} />
+        </View>
+      </Theme>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: 14, marginBottom: 16 },
+  // It reaches above the list, for when a phone pulls the list down.
+  ground: { position: 'absolute', top: -600, left: 0, right: 0, bottom: EDGE },
+  edge: { position: 'absolute', left: 0, bottom: 0 },
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { MapPin, Thermometer } from 'lucide-react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWeatherRefresh } from '../../../data/weather/usePlanWeather';
+import type { IsoDate } from '../../../domain/dates';
+import type { PlanWeather as Weather } from '../../../domain/weather/planWeather';
+import { useText } from '../../../i18n/locale';
+import { weatherText } from '../../../i18n/texts/weather';
+import { Button } from '../../../ui/Button';
+import { box } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { WeatherFootnote } from '../WeatherFootnote';
+import { ExpectationSheet } from './ExpectationSheet';
+import { WeatherStrip } from './WeatherStrip';
+
+/** The weather strip, and what there is to say where it has gaps. */
+export const PlanWeather = memo(function PlanWeather({ planId, weather }: { planId: string; weather: Weather }) {
+  const text = useText(weatherText);
+  const navigation = useNavigation();
+  const refresh = useWeatherRefresh(weather);
+  const [expecting, setExpecting] = useState<IsoDate | null>(null);
+  const days = weather.days.filter(day => day.reach !== 'past' || day.weather);
+  const [first] = days;
+  if (!first) return null;
+
+  const isKnown = weather.byDate.size > 0;
+  const lacksPlace = days.find(day => day.reach === 'noPlace' && !day.weather);
+  const isLoading = refresh === 'loading' && !isKnown;
+  const notes = [
+    isLoading && text.loading,
+    refresh === 'failed' && text.unavailable,
+    days.some(day => day.reach === 'beyond') && text.notYet,
+  ].filter(Boolean);
+
+  return (
+    <View style={styles.weather}>
+      {isKnown && <WeatherStrip days={days} onExpect={setExpecting} />}
+      {notes.map(note => (
+        <Text key={String(note)} role="status" variant={isKnown ? 'caption' : 'small'} tone="muted">
+          {note}
+        </Text>
+      ))}
+      <View style={[box.wrap, styles.links]}>
+        {lacksPlace && (
+          <Button
+            kind="link"
+            icon={MapPin}
+            title={lacksPlace.stop ? text.notFound : text.noDestination}
+            onPress={() => navigation.navigate('PlanEditor', { planId })}
+          />
+        )}
+        {!isKnown && !isLoading && (
+          <Button kind="link" icon={Thermometer} title={text.setYours} onPress={() => setExpecting(first.date)} />
+        )}
+      </View>
+      {days.some(day => day.weather && day.weather.source !== 'expected') && (
+        <WeatherFootnote fetchedAt={weather.fetchedAt} />
+      )}
+      {expecting && (
+        <ExpectationSheet
+          planId={planId}
+          date={expecting}
+          openDates={days.filter(day => day.weather?.source !== 'forecast').map(day => day.date)}
+          onClose={() => setExpecting(null)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ weather: { marginTop: 14, gap: 2 }, links: { columnGap: 20 } });

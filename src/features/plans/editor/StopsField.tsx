@@ -1,0 +1,98 @@
+import { CalendarDays, MapPin, Plus, X } from 'lucide-react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { addDays } from '../../../domain/dates';
+import type { Stop } from '../../../domain/model';
+import { hasTooManyStops, type PlanDraft, withArrival, withoutStop, withStop } from '../../../domain/plans/planDraft';
+import { whereabouts } from '../../../domain/plans/stops';
+import { useFormat, useText } from '../../../i18n/locale';
+import { planEditorText } from '../../../i18n/texts/planEditor';
+import { newId } from '../../../platform/newId';
+import { Button } from '../../../ui/Button';
+import { Labelled } from '../../../ui/Field';
+import { IconButton } from '../../../ui/IconButton';
+import { Picker } from '../../../ui/Picker';
+import { DaySheet } from '../DaySheet';
+import { PlaceSheet } from './PlaceSheet';
+
+/** One destination, and further stops with their dates for those who want them. */
+export function StopsField({
+  draft,
+  onChange,
+}: {
+  draft: PlanDraft;
+  onChange: (draft: PlanDraft) => void;
+}): ReactElement {
+  const text = useText(planEditorText);
+  const format = useFormat();
+  const [searching, setSearching] = useState<Pick<Stop, 'id' | 'name'> | null>(null);
+  const [arriving, setArriving] = useState<Stop | null>(null);
+  const { stops } = draft;
+  const dates = hasTooManyStops(draft) ? null : draft.dates;
+  const add = () => setSearching({ id: newId(), name: '' });
+
+  function detailOf(stop: Stop, next: Stop | undefined): string {
+    const stay =
+      dates && stops.length > 1 && format.range(stop.startDate, next ? addDays(next.startDate, -1) : dates.endDate);
+    return [stay, stop.position ? whereabouts(stop) : text.withoutWeather].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <Labelled label={text.destination} optional error={hasTooManyStops(draft) ? text.tooManyStops : null}>
+      {stops.length === 0 && (
+        <Picker label={text.destination} icon={MapPin} value={null} placeholder={text.searchPlace} onPress={add} />
+      )}
+      {stops.map((stop, index) => (
+        <Picker
+          key={stop.id}
+          label={text.destination}
+          icon={MapPin}
+          value={stop.name}
+          detail={detailOf(stop, stops[index + 1])}
+          onPress={() => setSearching(stop)}
+        >
+          {index > 0 && dates && (
+            <IconButton
+              icon={CalendarDays}
+              size={20}
+              tone="thread"
+              label={text.arrival(stop.name)}
+              onPress={() => setArriving(stop)}
+            />
+          )}
+          <IconButton
+            icon={X}
+            size={18}
+            tone="muted"
+            label={text.removeStop(stop.name)}
+            onPress={() => onChange(withoutStop(draft, stop.id))}
+          />
+        </Picker>
+      ))}
+      {stops.length > 0 && draft.kind === 'trip' && (
+        <Button kind="link" icon={Plus} title={text.addStop} onPress={add} style={styles.add} />
+      )}
+
+      {searching && (
+        <PlaceSheet
+          title={stops.length > 0 && searching.name === '' ? text.nextStop : text.destination}
+          initial={searching.name}
+          onPick={place => onChange(withStop(draft, searching.id, place))}
+          onClose={() => setSearching(null)}
+        />
+      )}
+      {arriving && dates && (
+        <DaySheet
+          title={text.arrival(arriving.name)}
+          date={arriving.startDate}
+          min={addDays(stops[stops.indexOf(arriving) - 1]?.startDate ?? dates.startDate, 1)}
+          max={addDays(dates.endDate, stops.indexOf(arriving) + 1 - stops.length)}
+          onChange={date => onChange(withArrival(draft, arriving.id, date))}
+          onClose={() => setArriving(null)}
+        />
+      )}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({ add: { alignSelf: 'flex-start', marginBottom: -12 } });

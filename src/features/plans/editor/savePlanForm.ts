@@ -1,0 +1,57 @@
+import { today } from '../../../data/clock';
+import { currentLibrary, currentStamp } from '../../../data/library';
+import type { Plan, Slot } from '../../../domain/model';
+import { copyPlan } from '../../../domain/plans/copyPlan';
+import { createPlan, type PlanForm } from '../../../domain/plans/createPlan';
+import { editPlan } from '../../../domain/plans/editPlan';
+import { isActive } from '../../../domain/plans/planOrder';
+import { revisePlan } from '../../../domain/plans/revisePlan';
+import { currentFormat, currentText } from '../../../i18n/locale';
+import { slotNameText } from '../../../i18n/texts/occasions';
+import { planEditorText } from '../../../i18n/texts/planEditor';
+import { confirm } from '../../../ui/confirm';
+import { saveChange } from '../../shared/saveChange';
+import type { LimitGate } from '../../shared/useLimitGate';
+
+const MOST_NAMED = 4;
+
+function confirmLoss(plan: Plan, lost: Slot[]): Promise<boolean> {
+  const text = currentText(planEditorText);
+  const format = currentFormat();
+  const names = lost
+    .slice(0, MOST_NAMED)
+    .map(slot => `${currentText(slotNameText)(plan, slot)} (${format.day(slot.date)})`);
+  if (lost.length > MOST_NAMED) names.push(text.andMore(lost.length - MOST_NAMED));
+  return confirm({
+    title: text.lossTitle,
+    message: text.loss(format.list(names)),
+    action: text.changeDates,
+    destructive: true,
+  });
+}
+
+/** Resolves with the plan's id, or null if the user or a limit stopped it. */
+export async function saveEditedPlan(plan: Plan, form: PlanForm, gate: LimitGate): Promise<string | null> {
+  const { lost } = revisePlan(plan, form, currentStamp());
+  if (lost.length > 0 && !(await confirmLoss(plan, lost))) return null;
+  const wakes = !plan.isSample && !isActive(plan, today()) && isActive(form, today());
+  if (wakes && !(await gate.admit('plans'))) return null;
+  const isMoved = form.startDate !== plan.startDate || form.endDate !== plan.endDate;
+  const undo = isMoved ? currentText(planEditorText).datesChanged : undefined;
+  const saved = await saveChange(
+    editPlan(plan.id, (current, _, stamp) => revisePlan(current, form, stamp).plan),
+    { undo },
+  );
+  return saved ? plan.id : null;
+}
+
+export async function saveNewPlan(
+  originalId: string | undefined,
+  form: PlanForm,
+  gate: LimitGate,
+): Promise<string | null> {
+  if (isActive(form, today()) && !(await gate.admit('plans'))) return null;
+  const original = originalId === undefined ? undefined : currentLibrary().plans.get(originalId);
+  const plan = original ? copyPlan(original, form, currentStamp()) : createPlan(form, currentStamp());
+  return (await saveChange(() => ({ put: { plans: [plan] } }))) ? plan.id : null;
+}

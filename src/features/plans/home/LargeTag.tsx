@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../../data/clock';
+import { daysBetween } from '../../../domain/dates';
+import { lookPieces } from '../../../domain/looks/lookPieces';
+import type { Plan } from '../../../domain/model';
+import { dayCount } from '../../../domain/plans/revisePlan';
+import { placeNames, stopOn } from '../../../domain/plans/stops';
+import { useFormat, useText } from '../../../i18n/locale';
+import { commonText } from '../../../i18n/texts/common';
+import { plansText } from '../../../i18n/texts/plans';
+import { FlatLay } from '../../../ui/FlatLay';
+import { Icon } from '../../../ui/Icon';
+import { box, useLayout } from '../../../ui/layout';
+import { OCCASION_ICONS } from '../../../ui/occasionIcons';
+import { Stitches } from '../../../ui/Stitches';
+import { Text } from '../../../ui/Text';
+import { LIGHT, RADIUS } from '../../../ui/theme';
+import { Title, titleSize } from '../../../ui/Title';
+import { Touchable } from '../../../ui/Touchable';
+import { usePlanContents } from '../../shared/usePlanContents';
+import { StaleLine } from './StaleLine';
+import { TagFrame } from './TagFrame';
+import { TodayWeather } from './TodayWeather';
+
+/** The next plan. While it is under way, it shows today's look and weather. */
+export const LargeTag = memo(function LargeTag({ plan }: { plan: Plan }) {
+  const text = useText(plansText);
+  const common = useText(commonText);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { width, largeText } = useLayout();
+  const { wardrobe, pieces, progress } = usePlanContents(plan);
+  const wait = daysBetween(today, plan.startDate);
+  const isUnderWay = wait <= 0;
+  const { slots } = plan;
+  const todays = useMemo(
+    () =>
+      slots
+        .filter(slot => slot.date === today)
+        .map(slot => lookPieces(wardrobe, slot.lookId))
+        .filter(look => look.length > 0),
+    [slots, today, wardrobe],
+  );
+
+  let when = wait === 1 ? text.tomorrow : text.inDays(wait);
+  if (isUnderWay) when = dayCount(plan) > 1 ? text.dayOf(1 - wait, dayCount(plan)) : text.today;
+  const places = isUnderWay ? [stopOn(plan, today)?.name ?? ''] : placeNames(plan);
+  const place = places.every(name => plan.title.includes(name)) ? '' : places.join(', ');
+  const facts = [plan.isSample && common.sample, when, format.range(plan.startDate, plan.endDate), place];
+  const looks = isUnderWay ? todays.slice(0, 3) : [pieces].filter(look => look.length > 0);
+  const stage = { width: width - 20, height: Math.round(Math.min(width * 0.58, 280)) };
+  const packed = common.packed(progress.packed, progress.total);
+
+  return (
+    <View style={styles.room}>
+      <TagFrame occasion={plan.occasion} end="top" width={width} minHeight={200} style={styles.tag}>
+        <Touchable onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })} style={styles.target}>
+          <View style={styles.facts}>
+            <Icon of={OCCASION_ICONS[plan.occasion]} size={14} tone="muted" />
+            <Text variant="small" tone="muted" style={box.shrink}>
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+          <Title variant="display" size={titleSize(plan.title, width - 44)}>
+            {plan.title}
+          </Title>
+          {looks.length > 0 ? (
+            <View style={styles.stage}>
+              {looks.map((look, index) => (
+                <FlatLay
+                  key={index}
+                  spread={!isUnderWay}
+                  pieces={look}
+                  width={stage.width / looks.length}
+                  height={stage.height}
+                />
+              ))}
+            </View>
+          ) : (
+            <View style={[box.centre, styles.bare]}>
+              <Text variant="small" font="semibold" tone="thread" centre>
+                {isUnderWay ? text.noLookToday : text.noLooks}
+              </Text>
+            </View>
+          )}
+          <View style={[styles.progress, !largeText && box.row]}>
+            <View aria-hidden style={!largeText && box.fill}>
+              <Stitches done={progress.packed} total={progress.total} label={packed} />
+            </View>
+            <Text variant="small" font="semibold" tabular>
+              {packed}
+            </Text>
+          </View>
+          <StaleLine {...progress} />
+        </Touchable>
+        {isUnderWay && <TodayWeather plan={plan} today={today} />}
+      </TagFrame>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  room: { marginBottom: 12 },
+  tag: { paddingBottom: 20 },
+  target: { paddingTop: 50, paddingHorizontal: 22, gap: 2, borderRadius: RADIUS },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  stage: { flexDirection: 'row', marginHorizontal: -12, marginTop: 2 },
+  bare: {
+    minHeight: 96,
+    marginTop: 12,
+    padding: 12,
+    borderRadius: RADIUS,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: LIGHT.thread,
+  },
+  progress: { marginTop: 14, gap: 14 },
+});

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { Archive, ChevronRight, Eraser, FileText, ShieldCheck, Trash2 } from 'lucide-react-native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { saveSettings, useSettings } from '../../data/settings';
+import { LANGUAGES, type Settings } from '../../domain/settings';
+import { useText } from '../../i18n/locale';
+import { commonText } from '../../i18n/texts/common';
+import { plansText } from '../../i18n/texts/plans';
+import { LANGUAGE_NAMES, settingsText } from '../../i18n/texts/settings';
+import { APP_VERSION } from '../../platform/buildSettings';
+import { showToast } from '../../platform/toast';
+import { Chips } from '../../ui/Chips';
+import { Labelled } from '../../ui/Field';
+import { Icon } from '../../ui/Icon';
+import { box } from '../../ui/layout';
+import { TabHeader } from '../../ui/NavBar';
+import { Row } from '../../ui/Row';
+import { Body, Screen } from '../../ui/Screen';
+import { Segmented } from '../../ui/Segmented';
+import { Text } from '../../ui/Text';
+import { CreditLink } from '../shared/CreditLink';
+import { SubscriptionSection } from '../shared/SubscriptionSection';
+import { useSamples } from '../shared/useSamples';
+import { WeatherCredit } from '../shared/WeatherCredit';
+import { DeleteAllSheet } from './DeleteAllSheet';
+
+export function SettingsScreen(): ReactElement {
+  const text = useText(settingsText);
+  const common = useText(commonText);
+  const { removeSamples } = useText(plansText);
+  const navigation = useNavigation();
+  const settings = useSettings();
+  const samples = useSamples();
+  const [deletes, setDeletes] = useState(false);
+  const onward = <Icon of={ChevronRight} size={18} tone="muted" />;
+
+  async function change(changed: Partial<Settings>) {
+    if (!(await saveSettings(changed))) showToast(common.saveFailed.failed, 'error');
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={common.settings} />
+      <Body>
+        <SubscriptionSection />
+        <View style={[box.row, { gap: 16, alignItems: 'flex-end' }]}>
+          <View style={box.fill}>
+            <Labelled label={text.temperature}>
+              <Segmented<Settings['unit']>
+                label={text.temperature}
+                choices={[
+                  { value: 'C', title: '°C' },
+                  { value: 'F', title: '°F' },
+                ]}
+                value={settings.unit}
+                onChange={unit => change({ unit })}
+              />
+            </Labelled>
+          </View>
+          <View style={box.fill}>
+            <Labelled label={text.weight}>
+              <Segmented<Settings['weightUnit']>
+                label={text.weight}
+                choices={[
+                  { value: 'kg', title: 'kg' },
+                  { value: 'lb', title: 'lb' },
+                ]}
+                value={settings.weightUnit}
+                onChange={weightUnit => change({ weightUnit })}
+              />
+            </Labelled>
+          </View>
+        </View>
+        <Labelled label={text.language}>
+          <Chips<Settings['language']>
+            label={text.language}
+            choices={[
+              { value: 'system', title: text.system },
+              ...LANGUAGES.map(value => ({ value, title: LANGUAGE_NAMES[value] })),
+            ]}
+            value={settings.language}
+            onChange={language => change({ language })}
+          />
+        </Labelled>
+        <Labelled label={text.yourData}>
+          <View>
+            <Row
+              icon={Archive}
+              title={text.backup}
+              detail={text.backupHint}
+              end={onward}
+              onPress={() => navigation.navigate('Backup')}
+            />
+            <Row icon={ShieldCheck} title={text.privacy} end={onward} onPress={() => navigation.navigate('Privacy')} />
+            <Row icon={FileText} title={text.terms} end={onward} onPress={() => navigation.navigate('Terms')} />
+            {samples.exist && <Row icon={Eraser} title={removeSamples} onPress={samples.remove} />}
+            <Row icon={Trash2} tone="danger" title={text.deleteAll} onPress={() => setDeletes(true)} />
+          </View>
+        </Labelled>
+        <View>
+          <WeatherCredit />
+          <CreditLink title={text.places} address="https://www.geonames.org/" />
+          <Text variant="caption" size={11} tone="muted">{`Trip Outfit Planner · ${text.version(APP_VERSION)}`}</Text>
+        </View>
+      </Body>
+      {deletes && <DeleteAllSheet onClose={() => setDeletes(false)} />}
+    </Screen>
+  );
+}

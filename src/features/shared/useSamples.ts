@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { today } from '../../data/clock';
+import { currentLibrary, useLibrary } from '../../data/library';
+import { hasSamples, removeSamples } from '../../domain/samples/removeSamples';
+import { currentText } from '../../i18n/locale';
+import { plansText } from '../../i18n/texts/plans';
+import { saveChange } from './saveChange';
+
+interface Samples {
+  exist: boolean;
+  /** Adds the sample trip, unless it is there already, and opens it. */
+  add: () => Promise<void>;
+  remove: () => Promise<boolean>;
+}
+
+export function useSamples(): Samples {
+  const navigation = useNavigation();
+  return {
+    exist: useLibrary(hasSamples),
+    async add() {
+      const [{ addSampleTrip, findSampleTrip }, { samplesText }] = await Promise.all([
+        import('../../domain/samples/sampleTrip'),
+        import('../../i18n/texts/samples'),
+      ]);
+      void saveChange((library, stamp) => addSampleTrip(library, stamp, today(), currentText(samplesText)));
+      const trip = findSampleTrip(currentLibrary());
+      if (trip) navigation.navigate('PlanDetail', { planId: trip.id });
+    },
+    remove: () => saveChange(removeSamples, { undo: currentText(plansText).samplesRemoved }),
+  };
+}
