@@ -17,7 +17,7 @@ import type { Settings } from './settings.ts';
 import { serveWeather } from './weather/serveWeather.ts';
 
 /** The API and the web app, ready to listen. Closing it closes all that it opened. */
-export async function createApp(settings: Settings, logStream?: { write(line: string): void }): Promise<Api> {
+export async function createApp(settings: Settings, logStream: { write(line: string): void }): Promise<Api> {
   const database = await openDatabase(settings);
   const app: Api = Fastify({
     bodyLimit: 64 * 1024,

@@ -43,6 +43,8 @@ export class PlaceIndex {
     // In a process of its own, which gives back the memory that building takes.
     if (!isIndexCurrent()) execFileSync(process.execPath, [join(INDEX_SOURCES, 'buildIndex.ts')]);
     const file = (this.#file = new DatabaseSync(INDEX_FILE, { readOnly: true }));
+    // Keeps its read lock, which saves several system calls a query. Other readers are not held up.
+    file.exec('pragma locking_mode = exclusive; pragma cache_size = -8000');
     this.#named = file.prepare(matchesWhere(`tier in (${TIERS}) and key in (select value from json_each(:keys))`));
     this.#startingWith = file.prepare(
       matchesWhere(`tier = :tier and key > :key and key < :end and (kind = ${NAME_KIND.own} or length(:key) > 3)`),
