@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, type RowProps } from './Row';
 import { Sheet } from './Sheet';
@@ -10,17 +10,22 @@ interface Props {
   /** False entries are left out. */
   items: (MenuItem | false)[];
   onClose: () => void;
+  /** Below the actions, for what leaves the sheet open. */
+  children?: ReactNode;
 }
 
 /** A sheet of actions that closes when one is chosen. */
-export function Menu({ title, items, onClose }: Props): ReactElement {
+export function Menu({ title, items, onClose, children }: Props): ReactElement {
   const choose = (item: MenuItem) => {
     onClose();
     item.onPress();
   };
   return (
     <Sheet title={title} onClose={onClose}>
-      <View>{items.map(item => item && <Row key={item.title} {...item} onPress={() => choose(item)} />)}</View>
+      <View>
+        {items.map(item => item && <Row key={item.title} {...item} onPress={() => choose(item)} />)}
+        {children}
+      </View>
     </Sheet>
   );
 }
