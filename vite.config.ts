@@ -16,6 +16,7 @@ const serviceWorker = VitePWA({
   manifest: false,
   injectManifest: {
     rollupFormat: 'iife',
+    buildPlugins: { vite: [{ name: 'quiet', config: () => ({ logLevel: 'warn' }) }] },
     globPatterns: ['index.html', 'icon.svg', 'assets/*.{js,mjs,css,woff2,wasm,png}'],
     // Only people who add photos download the model, its runtime and the HEIC decoder.
     globIgnores: ['assets/{ort-,ort.,libheif}*'],

@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { createServer } from 'vite';
 
-const API = '^/(geo|weather|installs?|offers|purchase|restore|entitlement|billing|health|openapi\\.json)([/?]|$)';
+const API = '^/(geo|weather|installs|offers|purchase|restore|entitlement|test-store|health|openapi\\.json)([/?]|$)';
 
 const backend = spawn(process.execPath, ['--watch', 'server/main.ts'], { stdio: 'inherit' });
 process.on('exit', () => backend.kill());
