@@ -9,12 +9,17 @@ export function itemGrams(wardrobe: Pick<Library, 'pieces'>, item: PackItem): nu
   return item.pieceId === null ? item.grams : (wardrobe.pieces.get(item.pieceId)?.grams ?? null);
 }
 
-/** Grams in the bag, the bag included. It follows the outfits as they are now, whether or not the list has caught up. */
+/** What travels according to the outfits as they are now, whether or not the list has caught up. */
+export function bagItems(wardrobe: Wardrobe, plan: Plan): PackItem[] {
+  return regenerate(plan, wardrobe, { newId: () => '', now: plan.updatedAt }).items.filter(isListed);
+}
+
+/** Grams in the bag, the bag included. */
 export function bagWeight(wardrobe: Wardrobe, plan: Plan): number {
-  const { items } = regenerate(plan, wardrobe, { newId: () => '', now: plan.updatedAt });
   // Of five pairs of socks, only one is worn on the way.
   const inBag = (item: PackItem) => quantityOf(item, plan) - (item.worn ? 1 : 0);
-  return items
-    .filter(isListed)
-    .reduce((grams, item) => grams + inBag(item) * (itemGrams(wardrobe, item) ?? 0), plan.emptyBagGrams ?? 0);
+  return bagItems(wardrobe, plan).reduce(
+    (grams, item) => grams + inBag(item) * (itemGrams(wardrobe, item) ?? 0),
+    plan.emptyBagGrams ?? 0,
+  );
 }

@@ -1,0 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { Feather } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { lookPieces } from '../../../domain/looks/lookPieces';
+import type { PackItem, Plan } from '../../../domain/model';
+import { bagItems, bagWeight, itemGrams } from '../../../domain/packing/bagWeight';
+import { setWorn } from '../../../domain/packing/editList';
+import { editPlan } from '../../../domain/plans/editPlan';
+import { useFormat, useText } from '../../../i18n/locale';
+import { bagText } from '../../../i18n/texts/bag';
+import { commonText } from '../../../i18n/texts/common';
+import { packingText } from '../../../i18n/texts/packing';
+import { Button } from '../../../ui/Button';
+import { box, useLayout } from '../../../ui/layout';
+import { Row } from '../../../ui/Row';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { GUTTER } from '../../../ui/theme';
+import { Tick } from '../../../ui/Tick';
+import { Title } from '../../../ui/Title';
+import { saveChange } from '../../shared/saveChange';
+import { WeightField } from '../../shared/WeightField';
+import { marginWords } from '../BagLine';
+import { ItemPicture } from '../ItemPicture';
+import type { SheetProps } from './SheetProps';
+
+const MAX_GRAMS = 100_000;
+
+export function BagSheet({ plan, wardrobe, onShow }: SheetProps): ReactElement {
+  const text = useText(bagText);
+  const packing = useText(packingText);
+  const common = useText(commonText);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { largeText } = useLayout();
+
+  const grams = bagWeight(wardrobe, plan);
+  const limit = plan.bagLimitGrams;
+  const isOver = limit !== null && grams > limit;
+  const items = bagItems(wardrobe, plan);
+  const unweighed = items.filter(item => itemGrams(wardrobe, item) === null).length;
+  const wearable = items
+    .filter(item => item.pieceId !== null)
+    .sort((a, b) => (itemGrams(wardrobe, b) ?? 0) - (itemGrams(wardrobe, a) ?? 0));
+  const firstLook = lookPieces(wardrobe, plan.slots[0]?.lookId ?? null).map(piece => piece.id);
+
+  const close = () => onShow(null);
+  const wear = (pieceIds: string[], worn: boolean) => saveChange(editPlan(plan.id, setWorn(pieceIds, worn)));
+  const set = (changed: Partial<Plan>) => saveChange(editPlan(plan.id, stored => ({ ...stored, ...changed })));
+  function lighten() {
+    close();
+    navigation.navigate('LightenBag', { planId: plan.id });
+  }
+
+  const field = { unit: format.weightUnit, maxGrams: MAX_GRAMS };
+  const header = (
+    <View style={styles.header}>
+      <View style={[styles.fields, !largeText && styles.sideBySide]}>
+        <View style={!largeText && box.fill}>
+          <WeightField
+            {...field}
+            label={text.emptyBag}
+            grams={plan.emptyBagGrams}
+            onChange={emptyBagGrams => set({ emptyBagGrams })}
+          />
+        </View>
+        <View style={!largeText && box.fill}>
+          <WeightField
+            {...field}
+            label={text.limit}
+            grams={limit}
+            onChange={typed => set({ bagLimitGrams: typed || null })}
+          />
+        </View>
+      </View>
+      <Text variant="small" tone="muted">
+        {unweighed > 0 ? `${text.estimate} ${text.unweighed(unweighed)}` : text.estimate}
+      </Text>
+      {wearable.length > 0 && (
+        <View style={styles.worn}>
+          <Title level={3}>{packing.worn}</Title>
+          <Text variant="small" tone="muted">
+            {text.wornHint}
+          </Text>
+          {firstLook.length > 0 && (
+            <Button kind="link" title={text.wearFirstLook} onPress={() => wear(firstLook, true)} style={styles.link} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+
+  function row({ item }: { item: PackItem }) {
+    const piece = wardrobe.pieces.get(item.pieceId ?? '');
+    if (!piece) return null;
+    return (
+      <Row
+        role="checkbox"
+        aria-checked={item.worn}
+        title={piece.name}
+        detail={format.weight(piece.grams)}
+        start={<ItemPicture piece={piece} />}
+        end={<Tick on={item.worn} />}
+        onPress={() => wear([piece.id], !item.worn)}
+      />
+    );
+  }
+
+  const footer =
+    isOver && wearable.length > 0 ? (
+      <Button icon={Feather} title={text.lighten} onPress={lighten} />
+    ) : (
+      <Button title={common.done} onPress={close} />
+    );
+  return (
+    <Sheet tall title={text.title} onClose={close} footer={footer}>
+      <View role="status" style={[box.wrap, box.spread, styles.figure]}>
+        <Text variant="display" tone={isOver ? 'warning' : 'ink'}>{`≈${format.weight(grams)}`}</Text>
+        {limit !== null && (
+          <Text variant="small" font={isOver ? 'semibold' : 'regular'} tone={isOver ? 'warning' : 'muted'}>
+            {marginWords(grams, limit)}
+          </Text>
+        )}
+      </View>
+      <FlashList
+        data={wearable}
+        keyExtractor={item => item.pieceId ?? item.id}
+        renderItem={row}
+        ListHeaderComponent={header}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { alignItems: 'baseline', paddingHorizontal: GUTTER, paddingBottom: 8 },
+  list: { paddingHorizontal: GUTTER },
+  header: { gap: 8, paddingTop: 4 },
+  fields: { gap: 12 },
+  sideBySide: { flexDirection: 'row' },
+  worn: { marginTop: 12 },
+  link: { alignSelf: 'flex-start' },
+});

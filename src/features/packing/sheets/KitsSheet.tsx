@@ -1,0 +1,48 @@
+import { Plus } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { extrasOf } from '../../../domain/packing/editList';
+import { thingFinder } from '../../../domain/packing/things';
+import { useText } from '../../../i18n/locale';
+import { kitsText } from '../../../i18n/texts/kits';
+import { packingText } from '../../../i18n/texts/packing';
+import { presetNames } from '../../../i18n/texts/presets';
+import { View } from 'react-native';
+import { Row } from '../../../ui/Row';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import type { SheetProps } from './SheetProps';
+import { useKits } from './useKits';
+
+export function KitsSheet({ plan, onShow }: SheetProps): ReactElement {
+  const text = useText(kitsText);
+  const { alreadyListed } = useText(packingText);
+  const extras = extrasOf(plan);
+  const onList = thingFinder(extras, useText(presetNames));
+  return (
+    <Sheet title={text.title} onClose={() => onShow(null)}>
+      <View>
+        {useKits().map(({ id, name, icon, items }) => (
+          <Row
+            key={id}
+            icon={icon}
+            title={name}
+            detail={items.every(onList) ? alreadyListed : null}
+            end={
+              <Text variant="small" tone="muted" tabular>
+                {items.length}
+              </Text>
+            }
+            onPress={() => onShow({ kind: 'kit', key: id })}
+          />
+        ))}
+        <Row
+          icon={Plus}
+          tone="thread"
+          title={text.create}
+          detail={extras.length > 0 ? text.createHint : null}
+          onPress={() => onShow({ kind: 'kitEditor', kitId: null })}
+        />
+      </View>
+    </Sheet>
+  );
+}

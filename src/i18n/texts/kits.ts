@@ -1,0 +1,88 @@
+import type { BuiltInKit } from '../../domain/packing/kits';
+import { defineText } from '../defineText';
+
+export const kitNames = defineText<Record<BuiltInKit, string>>({
+  en: {
+    daily: 'For each day',
+    toiletries: 'Toiletries',
+    documents: 'Documents',
+    electronics: 'Electronics',
+    beach: 'For the beach',
+    business: 'For work',
+    cold: 'For the cold',
+    rain: 'For the rain',
+  },
+  de: {
+    daily: 'Für jeden Tag',
+    toiletries: 'Kulturbeutel',
+    documents: 'Dokumente',
+    electronics: 'Technik',
+    beach: 'Für den Strand',
+    business: 'Für die Arbeit',
+    cold: 'Gegen Kälte',
+    rain: 'Gegen Regen',
+  },
+  fr: {
+    daily: 'Pour chaque jour',
+    toiletries: 'Trousse de toilette',
+    documents: 'Papiers',
+    electronics: 'Électronique',
+    beach: 'Pour la plage',
+    business: 'Pour le travail',
+    cold: 'Contre le froid',
+    rain: 'Contre la pluie',
+  },
+  it: {
+    daily: 'Per ogni giorno',
+    toiletries: 'Beauty case',
+    documents: 'Documenti',
+    electronics: 'Elettronica',
+    beach: 'Per la spiaggia',
+    business: 'Per il lavoro',
+    cold: 'Per il freddo',
+    rain: 'Per la pioggia',
+  },
+});
+
+export const kitsText = defineText({
+  en: {
+    title: 'Kits',
+    menuHint: 'Toiletries, documents and your own',
+    create: 'New kit',
+    createHint: 'Starts from this list’s extras',
+    edit: 'Edit kit',
+    things: 'Items, one a line',
+    saved: 'Kit saved',
+    deleted: 'Kit deleted',
+  },
+  de: {
+    title: 'Sets',
+    menuHint: 'Kulturbeutel, Dokumente und eigene',
+    create: 'Neues Set',
+    createHint: 'Beginnt mit den Extras dieser Liste',
+    edit: 'Set bearbeiten',
+    things: 'Einträge, einer pro Zeile',
+    saved: 'Set gespeichert',
+    deleted: 'Set gelöscht',
+  },
+  fr: {
+    title: 'Kits',
+    menuHint: 'Toilette, papiers et les vôtres',
+    create: 'Nouveau kit',
+    createHint: 'À partir des extras de cette liste',
+    edit: 'Modifier le kit',
+    things: 'Articles, un par ligne',
+    saved: 'Kit enregistré',
+    deleted: 'Kit supprimé',
+  },
+  it: {
+    title: 'Kit',
+    menuHint: 'Beauty case, documenti e i tuoi',
+    create: 'Nuovo kit',
+    createHint: 'Parte dagli extra di questa lista',
+    edit: 'Modifica kit',
+    things: 'Voci, una per riga',
+    saved: 'Kit salvato',
+    deleted: 'Kit eliminato',
+  },
+});
