@@ -9,6 +9,7 @@ import { CrashBoundary } from './CrashBoundary';
 import { HomeScreen } from './HomeScreen';
 import { lastPlace, rememberPlace } from './lastPlace';
 import { linking } from './linking';
+import { navigationRef } from './navigationRef';
 import { SCREENS } from './screens';
 import { startBackgroundWork } from './startBackgroundWork';
 import { UndoBar } from './UndoBar';
@@ -31,6 +32,7 @@ export function Navigator(): ReactElement {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       theme={theme}
       initialState={initialState}

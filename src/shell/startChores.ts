@@ -8,6 +8,7 @@ import { applyLocale } from '../i18n/locale';
 import { onForegroundChange } from '../platform/foreground';
 import { startMonitoring } from '../platform/monitoring';
 import { SCREENS, TABS } from './screens';
+import { startReminders } from './startReminders';
 
 async function preloadScreens(): Promise<void> {
   for (const screen of [...Object.values(TABS), ...Object.values(SCREENS)]) {
@@ -23,6 +24,11 @@ export function startChores(): () => void {
   startMonitoring();
   void preloadScreens();
   void pruneWeather(currentLibrary().plans.values(), today());
-  const stops = [watchEntitlement(), keepSweepingPhotos(), onForegroundChange(() => applyLocale(currentSettings()))];
+  const stops = [
+    watchEntitlement(),
+    startReminders(),
+    keepSweepingPhotos(),
+    onForegroundChange(() => applyLocale(currentSettings())),
+  ];
   return () => stops.forEach(stop => stop());
 }
