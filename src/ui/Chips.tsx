@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { box } from './layout';
@@ -11,6 +11,8 @@ export interface Choice<T> {
   value: T;
   title: string;
   icon?: LucideIcon;
+  /** In place of the icon, such as a small picture. */
+  start?: ReactNode;
 }
 
 interface ChipProps extends Omit<Choice<unknown>, 'value'> {
@@ -20,13 +22,13 @@ interface ChipProps extends Omit<Choice<unknown>, 'value'> {
   onPress: () => unknown;
 }
 
-export function Chip({ title, icon, selected = false, role = 'button', ...rest }: ChipProps): ReactElement {
+export function Chip({ title, icon, start, selected = false, role = 'button', ...rest }: ChipProps): ReactElement {
   const colours = useColours();
   const tone = selected ? 'page' : 'ink';
   return (
     <Touchable role={role} aria-checked={role === 'button' ? undefined : selected} style={styles.target} {...rest}>
       <View style={[styles.chip, { backgroundColor: selected ? colours.ink : colours.cloth }]}>
-        {icon && <Icon of={icon} size={16} tone={tone} />}
+        {start ?? (icon && <Icon of={icon} size={16} tone={tone} />)}
         <Text variant="small" font="medium" tone={tone} style={box.shrink}>
           {title}
         </Text>
@@ -58,6 +60,7 @@ export function Chips<T>({ label, choices, value, onChange, scrollInset }: Props
           role="radio"
           title={choice.title}
           icon={choice.icon}
+          start={choice.start}
           selected={choice.value === value}
           onPress={() => onChange(choice.value)}
         />
