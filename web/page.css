@@ -22,6 +22,8 @@ body {
   overscroll-behavior: none;
   background: var(--page);
   -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
+  word-spacing: 0.08em;
 }
 
 #root {
