@@ -6,6 +6,7 @@ export type ErrorCode =
   | 'uncaught'
   | 'screen-crashed'
   | 'load-failed'
+  | 'open-failed'
   | 'save-failed'
   | 'forecast-failed'
   | 'photo-failed'
