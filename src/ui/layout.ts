@@ -33,6 +33,7 @@ const ROW: ViewStyle = { flexDirection: 'row', alignItems: 'center' };
 export const box = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  grow: { flexGrow: 1 },
   centre: { alignItems: 'center', justifyContent: 'center' },
   row: { ...ROW, gap: 8 },
   spread: { ...ROW, justifyContent: 'space-between', gap: 8 },
