@@ -3,6 +3,7 @@ import { currentLibrary } from '../data/library';
 import { keepSweepingPhotos } from '../data/photos/sweepPhotos';
 import { watchEntitlement } from '../data/premium/watchEntitlement';
 import { currentSettings } from '../data/settings';
+import { admitWaitingWithPremium } from '../data/waitingPieces';
 import { pruneWeather } from '../data/weather/storedWeather';
 import { applyLocale } from '../i18n/locale';
 import { onForegroundChange } from '../platform/foreground';
@@ -28,6 +29,7 @@ export function startChores(): () => void {
     watchEntitlement(),
     startReminders(),
     keepSweepingPhotos(),
+    admitWaitingWithPremium(),
     onForegroundChange(() => applyLocale(currentSettings())),
   ];
   return () => stops.forEach(stop => stop());

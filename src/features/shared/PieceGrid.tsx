@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Piece } from '../../domain/model';
 import { columnsOf } from '../../ui/layout';
 import { PiecePicture } from '../../ui/PiecePicture';
@@ -12,17 +12,20 @@ import { useTextScale } from '../../platform/textScale';
 
 const GAP = 8;
 
-interface TileProps {
-  piece: Piece;
+/** What a tile needs of a piece. */
+export type Tiled = Pick<Piece, 'id' | 'name' | 'type' | 'colour' | 'photo'>;
+
+interface TileProps<T> {
+  piece: T;
   size: number;
   /** Undefined where pieces are opened rather than chosen. */
   selected: boolean | undefined;
   note: string | undefined;
-  onPress: (piece: Piece) => unknown;
-  onLongPress?: (piece: Piece) => unknown;
+  onPress: (piece: T) => unknown;
+  onLongPress?: (piece: T) => unknown;
 }
 
-const PieceTile = memo(function PieceTile({ piece, size, selected, note, onPress, onLongPress }: TileProps) {
+function Tile<T extends Tiled>({ piece, size, selected, note, onPress, onLongPress }: TileProps<T>): ReactElement {
   const colours = useColours();
   return (
     <Touchable
@@ -52,24 +55,29 @@ const PieceTile = memo(function PieceTile({ piece, size, selected, note, onPress
       )}
     </Touchable>
   );
-});
+}
 
-interface Props extends Pick<TileProps, 'onPress' | 'onLongPress'> {
-  pieces: readonly Piece[];
+const PieceTile = memo(Tile) as typeof Tile;
+
+interface Props<T> extends Pick<TileProps<T>, 'onPress' | 'onLongPress'> {
+  pieces: readonly T[];
+  /** Names the filter and order of `pieces`. When it changes, the grid goes back to its top. */
+  view?: string | null;
   /** Of the tiles together. */
   width: number;
   /** Horizontal padding. */
   side: number;
   selected?: ReadonlySet<string>;
   /** A second line under each name; '' keeps its room. */
-  noteOf?: (piece: Piece) => string;
+  noteOf?: (piece: T) => string;
   header?: ReactElement | null;
   empty?: ReactElement | null;
 }
 
 /** The wardrobe as tiles. Keep `onPress` stable, or every tile draws again with each change. */
-export function PieceGrid({
+export function PieceGrid<T extends Tiled>({
   pieces,
+  view,
   width,
   side,
   selected,
@@ -78,11 +86,15 @@ export function PieceGrid({
   empty,
   onPress,
   onLongPress,
-}: Props): ReactElement {
+}: Props<T>): ReactElement {
   const largeText = useTextScale() >= 1.5;
   const { count, size } = columnsOf(width, largeText ? 190 : width > 500 ? 140 : 110, GAP, largeText ? 2 : 3);
+  const list = useRef<FlashListRef<T>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
   return (
     <FlashList
+      ref={list}
+      onScrollBeginDrag={Keyboard.dismiss}
       data={pieces}
       numColumns={count}
       keyboardShouldPersistTaps="handled"

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { Trash2 } from 'lucide-react-native';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { currentLibrary } from '../../data/library';
+import type { Piece } from '../../domain/model';
+import { MAX_LENGTH } from '../../domain/text';
+import { addsToWardrobe, savePiece } from '../../domain/wardrobe/editPieces';
+import { useText } from '../../i18n/locale';
+import { textError } from '../../i18n/textError';
+import { commonText } from '../../i18n/texts/common';
+import { pieceEditorText } from '../../i18n/texts/pieceEditor';
+import type { PickedPhoto } from '../../platform/Picking';
+import { Button } from '../../ui/Button';
+import { Field } from '../../ui/Field';
+import type { InputHandle } from '../../ui/Input';
+import { NavBar } from '../../ui/NavBar';
+import { Body, Screen } from '../../ui/Screen';
+import type { ScreenProps } from '../routes';
+import { DraftNotice } from '../shared/DraftNotice';
+import { Gone } from '../shared/Gone';
+import { saveChange } from '../shared/saveChange';
+import { useLimitGate } from '../shared/useLimitGate';
+import { useOnce } from '../shared/useOnce';
+import { addPhotos } from './addPhotos';
+import { ColourField } from './ColourField';
+import { deleteWithCare } from './deleteWithCare';
+import { DropZone } from './DropZone';
+import { PhotoSection } from './editor/PhotoSection';
+import { PieceUse } from './editor/PieceUse';
+import { TraitsFields } from './editor/TraitsFields';
+import { usePieceDraft } from './editor/usePieceDraft';
+import { usePiecePhoto } from './editor/usePiecePhoto';
+import { TypeFields } from './TypeFields';
+
+function PieceEditor({ piece }: { piece?: Piece }): ReactElement {
+  const text = useText(pieceEditorText);
+  const common = useText(commonText);
+  const navigation = useNavigation();
+  const gate = useLimitGate();
+  const once = useOnce();
+  const draft = usePieceDraft(piece);
+  const photo = usePiecePhoto(draft.key, piece?.id, draft.setPhoto);
+  const { chosen, ...form } = draft.value;
+  const [wasTried, setTried] = useState(false);
+  const [isWeightValid, setWeightValid] = useState(true);
+  const nameField = useRef<InputHandle>(null);
+  // The picture and the name answer the tap; the rest follows a moment later.
+  const showsRest = useDeferredValue(true, false);
+
+  function leave(): true {
+    draft.finish();
+    if (navigation.isFocused()) navigation.goBack();
+    return true;
+  }
+
+  async function save(): Promise<boolean> {
+    setTried(true);
+    if (textError(form.name, MAX_LENGTH.pieceName, true)) {
+      nameField.current?.focus();
+      return false;
+    }
+    if (!isWeightValid || (addsToWardrobe(piece, form) && !(await gate.admit('pieces')))) return false;
+    return (await saveChange((_, stamp) => savePiece(piece, form, stamp))) && leave();
+  }
+
+  function takePhotos(photos: PickedPhoto[]) {
+    if (photos.length === 1) return void photo.take(photos[0]!);
+    addPhotos(photos);
+    if (photos.length > 1) navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <NavBar leave="close" onLeave={draft.close} title={piece ? text.editPiece : text.newPiece}>
+        <Button small title={common.save} disabled={photo.isPreparing} onPress={() => once(save)} />
+      </NavBar>
+      <Body>
+        <DraftNotice draft={draft} />
+        <PhotoSection draft={draft} photo={photo} isNew={!piece} onPhotos={takePhotos} />
+        <Field
+          ref={nameField}
+          label={text.name}
+          placeholder={text.namePlaceholder}
+          returnKeyType="done"
+          value={form.name}
+          error={textError(form.name, MAX_LENGTH.pieceName, wasTried)}
+          onChangeText={name => draft.update({ name })}
+        />
+        {showsRest && (
+          <>
+            {piece && <PieceUse pieceId={piece.id} />}
+            <TypeFields
+              category={form.category}
+              type={form.type}
+              colour={form.colour}
+              onCategory={draft.setCategory}
+              onType={draft.setType}
+            />
+            <ColourField value={form.colour} onChange={draft.setColour} />
+            <TraitsFields form={form} onChange={draft.update} onValidity={setWeightValid} />
+            {piece && (
+              <Button
+                kind="danger"
+                icon={Trash2}
+                title={text.deletePiece}
+                onPress={() => once(async () => (await deleteWithCare([piece])) && leave())}
+              />
+            )}
+          </>
+        )}
+      </Body>
+      <DropZone onPhotos={takePhotos} />
+    </Screen>
+  );
+}
+
+export function PieceEditorScreen({ route }: ScreenProps<'PieceEditor'>): ReactElement {
+  const id = route.params?.pieceId;
+  // As it was when the editor opened, so that deleting it does not empty the screen on its way out.
+  const [piece] = useState(() => (id === undefined ? undefined : currentLibrary().pieces.get(id)));
+  return id !== undefined && !piece ? <Gone /> : <PieceEditor piece={piece} />;
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { Check } from 'lucide-react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePieces } from '../../data/library';
+import { piecesById } from '../../domain/looks/lookPieces';
+import { editPieces } from '../../domain/wardrobe/editPieces';
+import { unreviewedPieces } from '../../domain/wardrobe/findPieces';
+import { useText } from '../../i18n/locale';
+import { photoImportText } from '../../i18n/texts/photoImport';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { box, useLayout } from '../../ui/layout';
+import { NavBar } from '../../ui/NavBar';
+import { BottomBar, Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { saveChange } from '../shared/saveChange';
+import { useOnce } from '../shared/useOnce';
+import { type Correction, CorrectionSheet } from './review/CorrectionSheet';
+import { ReviewRow } from './review/ReviewRow';
+
+export function ReviewPiecesScreen(): ReactElement {
+  const text = useText(photoImportText);
+  const navigation = useNavigation();
+  const once = useOnce();
+  const { side } = useLayout();
+  const all = usePieces();
+  // Fixed on opening, so that a corrected row stays where it is.
+  const [ids] = useState(() => unreviewedPieces(all.values()).map(piece => piece.id));
+  const pieces = useMemo(() => piecesById(all, ids), [all, ids]);
+  const [correction, setCorrection] = useState<Correction | null>(null);
+  const corrected = correction && all.get(correction.id);
+
+  async function accept(): Promise<boolean> {
+    const isSaved = await saveChange(editPieces(ids, piece => ({ ...piece, confidence: null })));
+    if (isSaved) navigation.goBack();
+    return isSaved;
+  }
+
+  return (
+    <Screen>
+      <NavBar leave="back" onLeave={navigation.goBack} title={text.reviewTitle} />
+      {pieces.length === 0 ? (
+        <EmptyState title={text.nothingToReview}>
+          <Button title={text.toWardrobe} onPress={navigation.goBack} />
+        </EmptyState>
+      ) : (
+        <>
+          <FlashList
+            data={pieces}
+            keyExtractor={piece => piece.id}
+            contentContainerStyle={{ paddingHorizontal: side, paddingBottom: 16 }}
+            ListHeaderComponent={
+              <Text variant="small" tone="muted" style={styles.hint}>
+                {text.reviewHint}
+              </Text>
+            }
+            renderItem={({ item }) => <ReviewRow piece={item} onCorrect={setCorrection} />}
+          />
+          <BottomBar line>
+            <Button icon={Check} title={text.allRight} onPress={() => once(accept)} style={box.grow} />
+          </BottomBar>
+        </>
+      )}
+      {corrected && <CorrectionSheet piece={corrected} of={correction.of} onClose={() => setCorrection(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { marginTop: 4, marginBottom: 10 } });

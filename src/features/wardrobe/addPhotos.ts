@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+import { importPhotos } from '../../data/importPhotos';
+import { CAN_REOPEN_CAMERA } from '../../platform/picker';
+import type { PickedPhoto } from '../../platform/Picking';
+import type { LimitGate } from '../shared/useLimitGate';
+import { askForPhotos } from './askForPhotos';
+import { namerAmong } from './namerAmong';
+
+/** Whether the user has been shooting one piece after another. */
+export const useSeries = create(() => ({ isOn: false }));
+
+export function addPhotos(photos: readonly PickedPhoto[]): void {
+  if (photos.length > 0) void importPhotos(photos, namerAmong);
+}
+
+export async function chooseManyPhotos(gate: LimitGate): Promise<void> {
+  if (await gate.admit('pieces')) addPhotos(await askForPhotos('many'));
+}
+
+/** Opens the camera again after each shot, until it is cancelled. Says whether there was a shot. */
+export async function shootSeries(gate: LimitGate): Promise<boolean> {
+  let hasShot = false;
+  while (await gate.admit('pieces')) {
+    const shot = await askForPhotos('camera');
+    if (shot.length === 0) break;
+    hasShot = true;
+    useSeries.setState({ isOn: true });
+    addPhotos(shot);
+    if (!CAN_REOPEN_CAMERA) break;
+  }
+  return hasShot;
+}

@@ -1,0 +1,39 @@
+import { Linking } from 'react-native';
+import { readDocument, writeDocument } from '../../data/documents';
+import { currentText } from '../../i18n/locale';
+import { photoText } from '../../i18n/texts/photos';
+import { pickPhotos, strandedPhotos } from '../../platform/picker';
+import type { PickedPhoto, PickProblem, PickSource } from '../../platform/Picking';
+import { showToast } from '../../platform/toast';
+import { confirm } from '../../ui/confirm';
+
+/** Names the editor that the open camera is shooting for. */
+const CAMERA_KEY = 'camera';
+
+async function explain(problem: PickProblem): Promise<void> {
+  const text = currentText(photoText);
+  if (problem === 'noCamera' || problem === 'failed') return showToast(text[problem], 'error');
+  if (await confirm({ title: text[problem], message: text[`${problem}Hint`], action: text.openSettings }))
+    await Linking.openSettings();
+}
+
+/** Opens the camera or the library. Empty if that was cancelled, or refused and explained. */
+export async function askForPhotos(source: PickSource, editor: string | null = null): Promise<PickedPhoto[]> {
+  if (source === 'camera' && editor) void writeDocument('draft', CAMERA_KEY, editor);
+  const picked = await pickPhotos(source);
+  void writeDocument('draft', CAMERA_KEY, null);
+  if (Array.isArray(picked)) return picked;
+  if (picked !== 'cancelled') void explain(picked);
+  return [];
+}
+
+let isRescued = false;
+
+/** Once after each start, the photos that were on their way to this editor, or else to the wardrobe, when the app ended. */
+export async function rescuePhotos(editor: string | null): Promise<PickedPhoto[]> {
+  if (isRescued || readDocument('draft', CAMERA_KEY) !== editor) return [];
+  isRescued = true;
+  const photos = await strandedPhotos();
+  void writeDocument('draft', CAMERA_KEY, null);
+  return photos;
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { usePieces } from '../../../data/library';
+import { sweepPhotos } from '../../../data/photos/sweepPhotos';
+import { usePremium } from '../../../data/premium/usePremium';
+import { offerUndo } from '../../../data/undoOffer';
+import { admitWaitingPieces, setWaitingPieces, useWaitingPieces } from '../../../data/waitingPieces';
+import { FREE_LIMITS } from '../../../domain/premium/limits';
+import { useText } from '../../../i18n/locale';
+import { commonText } from '../../../i18n/texts/common';
+import { photoImportText } from '../../../i18n/texts/photoImport';
+import { wardrobeText } from '../../../i18n/texts/wardrobe';
+import { showToast } from '../../../platform/toast';
+import { confirm } from '../../../ui/confirm';
+import { useLimitGate } from '../../shared/useLimitGate';
+import { Remark } from './Remark';
+
+/** The imported pieces that the free limit left outside, and the ways to let them in. */
+export function WaitingPieces(): ReactElement | null {
+  const text = useText(photoImportText);
+  const common = useText(commonText);
+  const { addCount } = useText(wardrobeText);
+  const gate = useLimitGate();
+  const count = useWaitingPieces().length;
+  // Either changes the room.
+  usePieces();
+  usePremium();
+  if (count === 0) return null;
+  const room = Math.min(count, gate.room('pieces'));
+
+  async function admit() {
+    if (!(await gate.admit('pieces'))) return;
+    // The deletion that made the room can't come back as well.
+    offerUndo(null);
+    const outcome = await admitWaitingPieces();
+    if (!outcome.ok) showToast(common.saveFailed[outcome.reason], 'error');
+  }
+
+  async function discard() {
+    const question = { title: text.discardWaiting(count), message: text.discardWaitingHint };
+    if (!(await confirm({ ...question, action: common.discard, destructive: true }))) return;
+    if (await setWaitingPieces([])) await sweepPhotos();
+  }
+
+  return (
+    <Remark
+      text={text.waiting(count, FREE_LIMITS.pieces)}
+      action={{ title: room > 0 ? addCount(room) : text.getPremium, onPress: admit }}
+      dismiss={{ label: common.discard, onPress: discard }}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { Bookmark } from 'lucide-react-native';
+import { type Dispatch, memo, type SetStateAction, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Piece } from '../../../domain/model';
+import { useFormat, useText } from '../../../i18n/locale';
+import { commonText } from '../../../i18n/texts/common';
+import { pieceEditorText } from '../../../i18n/texts/pieceEditor';
+import { wardrobeText } from '../../../i18n/texts/wardrobe';
+import { lightHaptic } from '../../../platform/haptics';
+import { Button } from '../../../ui/Button';
+import { box, useLayout } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { Title } from '../../../ui/Title';
+import { PieceGrid } from '../../shared/PieceGrid';
+import type { Found } from './useFoundPieces';
+import { WardrobeNotices } from './WardrobeNotices';
+
+/** Undefined while taps open pieces. */
+export type Selection = ReadonlySet<string> | undefined;
+
+interface Props extends Found {
+  selected: Selection;
+  onSelect: Dispatch<SetStateAction<Selection>>;
+  onShowAll: () => void;
+}
+
+export const WardrobeGrid = memo(function WardrobeGrid({
+  pieces,
+  lastWorn,
+  view,
+  selected,
+  onSelect,
+  onShowAll,
+}: Props) {
+  const text = useText(wardrobeText);
+  const common = useText(commonText);
+  const { neverWorn } = useText(pieceEditorText);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { width, side } = useLayout('wide');
+
+  const open = useCallback((piece: Piece) => navigation.navigate('PieceEditor', { pieceId: piece.id }), [navigation]);
+  const toggle = useCallback(
+    ({ id }: Piece) => {
+      lightHaptic();
+      onSelect(before => {
+        const after = new Set(before);
+        if (!after.delete(id)) after.add(id);
+        return after;
+      });
+    },
+    [onSelect],
+  );
+
+  function wornNote(piece: Piece): string {
+    const date = lastWorn?.get(piece.id);
+    return date ? format.range(date, date) : neverWorn;
+  }
+
+  const header = (
+    <>
+      <WardrobeNotices />
+      <View style={[box.spread, styles.summary]}>
+        <Text role="status" variant="small" tone="muted">
+          {common.pieces(pieces.length)}
+        </Text>
+        <Button kind="link" icon={Bookmark} title={text.savedLooks} onPress={() => navigation.navigate('SavedLooks')} />
+      </View>
+    </>
+  );
+  const empty = (
+    <View style={[box.centre, styles.empty]}>
+      <Title level={2} centre>
+        {text.noMatch}
+      </Title>
+      <Button kind="link" title={text.showAll} onPress={onShowAll} />
+    </View>
+  );
+
+  return (
+    <PieceGrid
+      pieces={pieces}
+      view={view}
+      width={width}
+      side={side}
+      selected={selected}
+      noteOf={lastWorn && wornNote}
+      header={header}
+      empty={empty}
+      onPress={selected ? toggle : open}
+      onLongPress={toggle}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: { flexWrap: 'wrap', rowGap: 0, paddingHorizontal: 2 },
+  empty: { paddingVertical: 48 },
+});

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { ArrowDownUp, Bookmark, Camera, CircleCheck, Ellipsis, Images, Plus, Search, Shirt } from 'lucide-react-native';
+import { memo, type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { PIECE_ORDERS } from '../../../domain/wardrobe/findPieces';
+import { useText } from '../../../i18n/locale';
+import { commonText } from '../../../i18n/texts/common';
+import { photoText } from '../../../i18n/texts/photos';
+import { wardrobeText } from '../../../i18n/texts/wardrobe';
+import { IconButton } from '../../../ui/IconButton';
+import { Menu } from '../../../ui/Menu';
+import { TabHeader } from '../../../ui/NavBar';
+import { Row } from '../../../ui/Row';
+import { Sheet } from '../../../ui/Sheet';
+import { Tick } from '../../../ui/Tick';
+import { useLimitGate } from '../../shared/useLimitGate';
+import { chooseManyPhotos, shootSeries } from '../addPhotos';
+import { useAddPiece } from './useAddPiece';
+import { setPieceOrder, usePieceOrder } from './useFoundPieces';
+
+function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const text = useText(wardrobeText);
+  const current = usePieceOrder();
+  return (
+    <Sheet title={text.sort} onClose={onClose}>
+      <View role="radiogroup" aria-label={text.sort}>
+        {PIECE_ORDERS.map(order => (
+          <Row
+            key={order}
+            role="radio"
+            aria-checked={order === current}
+            title={text.orders[order]}
+            end={<Tick on={order === current} size={24} />}
+            onPress={() => {
+              void setPieceOrder(order);
+              onClose();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+interface Props {
+  isEmpty: boolean;
+  onSearch: () => void;
+  onSelect: () => void;
+}
+
+export const WardrobeHeader = memo(function WardrobeHeader({ isEmpty, onSearch, onSelect }: Props) {
+  const text = useText(wardrobeText);
+  const common = useText(commonText);
+  const photos = useText(photoText);
+  const navigation = useNavigation();
+  const gate = useLimitGate();
+  const add = useAddPiece();
+  const order = usePieceOrder();
+  const [sheet, setSheet] = useState<'menu' | 'sort' | null>(null);
+  const close = () => setSheet(null);
+
+  return (
+    <TabHeader title={common.wardrobe} measure="wide">
+      <View style={SIDE_BY_SIDE}>
+        {!isEmpty && <IconButton icon={Search} size={22} label={text.search} onPress={onSearch} />}
+        <IconButton icon={Ellipsis} size={22} label={common.more} onPress={() => setSheet('menu')} />
+        <IconButton filled icon={Plus} label={text.addPiece} onPress={() => add('PieceEditor')} />
+      </View>
+      {sheet === 'sort' && <SortSheet onClose={close} />}
+      {sheet === 'menu' && (
+        <Menu
+          title={common.wardrobe}
+          onClose={close}
+          items={[
+            { icon: Images, title: photos.choosePhotos, onPress: () => chooseManyPhotos(gate) },
+            { icon: Camera, title: photos.keepShooting, onPress: () => shootSeries(gate) },
+            { icon: Shirt, title: text.addBasics, onPress: () => add('AddBasics') },
+            !isEmpty && { icon: CircleCheck, title: text.select, onPress: onSelect },
+            !isEmpty && {
+              icon: ArrowDownUp,
+              title: text.sort,
+              detail: text.orders[order],
+              onPress: () => setSheet('sort'),
+            },
+            { icon: Bookmark, title: text.savedLooks, onPress: () => navigation.navigate('SavedLooks') },
+          ]}
+        />
+      )}
+    </TabHeader>
+  );
+});
+
+const SIDE_BY_SIDE = { flexDirection: 'row' } as const;

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { Camera, Sparkles } from 'lucide-react-native';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useImport } from '../../../data/importPhotos';
+import { usePieces } from '../../../data/library';
+import { useText } from '../../../i18n/locale';
+import { commonText } from '../../../i18n/texts/common';
+import { photoImportText } from '../../../i18n/texts/photoImport';
+import { photoText } from '../../../i18n/texts/photos';
+import { Notice } from '../../../ui/Notice';
+import { useLimitGate } from '../../shared/useLimitGate';
+import { shootSeries, useSeries } from '../addPhotos';
+import { Remark } from './Remark';
+import { SkippedFiles } from './SkippedFiles';
+import { WaitingPieces } from './WaitingPieces';
+
+/** What an import leaves to say. Usually nothing. */
+export const WardrobeNotices = memo(function WardrobeNotices() {
+  const text = useText(photoImportText);
+  const photos = useText(photoText);
+  const common = useText(commonText);
+  const navigation = useNavigation();
+  const gate = useLimitGate();
+  const pieces = usePieces();
+  const isImporting = useImport(progress => progress.running);
+  const isShooting = useSeries(series => series.isOn);
+  const unreviewed = useMemo(() => [...pieces.values()].filter(piece => piece.confidence !== null).length, [pieces]);
+  return (
+    <View style={styles.notices}>
+      {isShooting && (
+        <Remark
+          icon={Camera}
+          text={photos.keepShooting}
+          action={{ title: photos.nextPhoto, onPress: () => shootSeries(gate) }}
+          dismiss={{ label: common.done, onPress: () => useSeries.setState({ isOn: false }) }}
+        />
+      )}
+      {unreviewed > 0 && !isImporting && (
+        <Notice
+          icon={Sparkles}
+          text={text.toReview(unreviewed)}
+          action={{ title: text.review, onPress: () => navigation.navigate('ReviewPieces') }}
+        />
+      )}
+      <WaitingPieces />
+      <SkippedFiles />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ notices: { gap: 6 } });

@@ -1,0 +1,46 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useToday } from '../../../data/clock';
+import { useDocument, writeDocument } from '../../../data/documents';
+import { useLibrary, usePieces } from '../../../data/library';
+import type { IsoDate } from '../../../domain/dates';
+import type { Piece } from '../../../domain/model';
+import { filterPieces, type PieceFilter, type PieceOrder, sortPieces } from '../../../domain/wardrobe/findPieces';
+import { lastWornDates } from '../../../domain/wardrobe/pieceWears';
+import { useText } from '../../../i18n/locale';
+import { categoryText } from '../../../i18n/texts/categories';
+import { garmentText } from '../../../i18n/texts/garments';
+
+const ORDER_KEY = 'wardrobe-order';
+
+export const usePieceOrder = (): PieceOrder => useDocument('draft', ORDER_KEY) ?? 'newest';
+export const setPieceOrder = (order: PieceOrder): Promise<boolean> => writeDocument('draft', ORDER_KEY, order);
+
+export interface Found {
+  pieces: readonly Piece[];
+  /** Changes with the filter and the order. */
+  view: string;
+  /** Only where the order goes by it. */
+  lastWorn: ReadonlyMap<string, IsoDate> | undefined;
+}
+
+/** The wardrobe in its chosen order, narrowed by a filter. Typing is never held up by it. */
+export function useFoundPieces(typed: PieceFilter): Found {
+  const garments = useText(garmentText);
+  const categories = useText(categoryText);
+  const all = usePieces();
+  const order = usePieceOrder();
+  const today = useToday();
+  const library = useLibrary(whole => (order === 'unworn' ? whole : null));
+  const filter = useDeferredValue(typed);
+
+  const lastWorn = useMemo(() => (library ? lastWornDates(library, today) : undefined), [library, today]);
+  const sorted = useMemo(() => sortPieces(all.values(), order, lastWorn), [all, order, lastWorn]);
+  const pieces = useMemo(
+    () =>
+      filterPieces(sorted, filter, ({ type, colour, category }) =>
+        [garments.name(type, colour), colour && garments.colour(colour), categories[category]].join(' '),
+      ),
+    [sorted, filter, garments, categories],
+  );
+  return { pieces, lastWorn, view: JSON.stringify([filter, order]) };
+}
