@@ -1,3 +1,5 @@
+// image-meta needs TextDecoder, which phones lack.
+import 'fast-text-encoding';
 import { type ImageMeta, imageMeta } from 'image-meta';
 import { images } from '../../platform/images';
 import type { PickedFile } from '../../platform/Picture';

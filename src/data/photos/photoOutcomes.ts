@@ -3,7 +3,7 @@ import type { Guess } from '../../domain/vision/readGuess';
 
 export const PHOTO_LIMITS = { megabytes: 50, megapixels: 65 } as const;
 
-export type PhotoRefusal = 'tooLarge' | 'unreadable' | 'diskFull';
+export type PhotoRefusal = 'tooLarge' | 'unreadable' | 'diskFull' | 'failed';
 
 export interface Refused {
   ok: false;

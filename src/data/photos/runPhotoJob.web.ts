@@ -22,7 +22,7 @@ export function runPhotoJob(job: PhotoJob): Promise<StoredPhoto> {
     };
     running.onerror = () => {
       endWorker();
-      resolve(refused('unreadable'));
+      resolve(refused('failed'));
     };
     running.postMessage(job);
   });

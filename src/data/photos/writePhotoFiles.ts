@@ -11,6 +11,9 @@ import { inspectPhoto } from './inspectPhoto';
 import { type PhotoJob, refused, type StoredPhoto } from './photoOutcomes';
 import { studyPhoto } from './studyPhoto';
 
+/** In the words of browsers, Unix, iOS (code 640) and Android, which only fails to compress. */
+const DISK_FULL = /quota|ENOSPC|No space|Code=640|compress .* to file/i;
+
 /** Pictures are large and live outside the JavaScript heap, so each is freed as soon as it has served. */
 async function withPicture<T>(coming: Promise<Picture>, work: (picture: Picture) => Promise<T>): Promise<T> {
   const picture = await coming;
@@ -65,10 +68,9 @@ export async function writePhotoFiles({ uri, name }: PhotoJob): Promise<StoredPh
   if (!whole) return refused('unreadable');
   try {
     return await saveAll(whole, name, inspected.fingerprint);
-  } catch {
+  } catch (error) {
     await Promise.allSettled(Object.values(photoFileNames({ name })).map(file => photoFiles.remove(file)));
-    // Android's image library reports a full disk only as a failure to compress.
-    return refused('diskFull');
+    return refused(DISK_FULL.test(String(error)) ? 'diskFull' : 'failed');
   } finally {
     whole.release();
   }
