@@ -4,6 +4,7 @@ import { foldText } from '../text';
 import { isListed, newItem } from './packItem';
 import { pieceUses } from './pieceUses';
 import { type PresetNames, thingFinder, thingName } from './things';
+import { untickShort } from './untickShort';
 
 /** For `editPlan`. */
 export type ListEdit = (plan: Plan, library: Pick<Library, 'pieces' | 'looks'>, stamp: Stamp) => Plan;
@@ -63,7 +64,7 @@ export const addThings =
     const counted = withItems(plan, item =>
       numbers.has(item) ? { ...item, quantity: numbers.get(item) ?? null } : item,
     );
-    return added.length > 0 ? { ...plan, items: [...counted.items, ...added] } : counted;
+    return untickShort(plan, added.length > 0 ? { ...plan, items: [...counted.items, ...added] } : counted);
   };
 
 function changePieces(plan: Plan, pieceIds: readonly string[], changed: Partial<PackItem>, stamp: Stamp): Plan {
@@ -86,12 +87,13 @@ export const setWorn =
 
 export const toggleWashDay =
   (date: IsoDate): ListEdit =>
-  plan => ({
-    ...plan,
-    washDates: plan.washDates.includes(date)
-      ? plan.washDates.filter(each => each !== date)
-      : [...plan.washDates, date].sort(),
-  });
+  plan =>
+    untickShort(plan, {
+      ...plan,
+      washDates: plan.washDates.includes(date)
+        ? plan.washDates.filter(each => each !== date)
+        : [...plan.washDates, date].sort(),
+    });
 
 /** An offer that was answered, either way, is not made again. */
 export function closeOffer(plan: Plan, key: string): Plan {

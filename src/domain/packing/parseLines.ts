@@ -15,7 +15,9 @@ const LINE = /[^\n\r\v\f\u0085\u2028\u2029]+/g;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const BULLETS =
   /^(?:[-–—*+>•◦‣⁃·∙●○▪▫■□▢☐☑☒✓✔✅⬜\uf0a7\uf0b7]\ufe0f?\s*|\[[ xX✓]?\]\s*|\(?\d{1,3}(?:\.(?!\d)|\))\s*)+/;
-const HEADING = /^#+\s|:$/;
+const HEADING = /^#+\s|^```|:$/;
+/** Markdown's bold, as lists from chats have it. A line that is all bold and has no bullet is a heading. */
+const BOLD_LINE = /^\*\*[^*]+\*\*$/;
 const ONLY_MARKS = /^[\s\-–—_=*~.,;:|#"]*$/;
 
 const COUNTED = [
@@ -23,7 +25,7 @@ const COUNTED = [
   /^(?<name>.+)\s\((?:[xX×] ?)?(?<count>\d+)(?: ?[xX×])?\)$/,
   // A capital X before a number is a model name, as in "Insta360 X3"; a spaced x between numbers is a size.
   /^(?<name>.+?)(?:\sx|\s?× ?|\t)(?<count>\d+)$/,
-  /^(?<name>.*\D)\sx (?<count>\d+)$/,
+  /^(?<name>.*\D)(?:\sx |[,;:] ?)(?<count>\d+)$/,
   /^(?<name>[^a-z]+)\sX ?(?<count>\d+)$/,
   /^(?<name>.+)\s(?<count>\d+) ?[x×]$/,
 ];
@@ -51,9 +53,10 @@ export function parseLines(pasted: string): { lines: Line[] } | LinesProblem {
   const raw = (pasted.replace(INVISIBLE, '').match(LINE) ?? []).filter(line => line.trim() !== '');
   const found = new Map<string, Line>();
   for (const each of raw) {
-    const bare = squeeze(each).replace(BULLETS, '');
+    const typed = squeeze(each);
+    const bare = typed.replaceAll('**', '').replace(BULLETS, '');
     if (bare.length > 20 * MAX_LENGTH.item) return { problem: 'tooLong', text: bare };
-    if (ONLY_MARKS.test(bare) || (raw.length > 1 && HEADING.test(bare))) continue;
+    if (ONLY_MARKS.test(bare) || (raw.length > 1 && (HEADING.test(bare) || BOLD_LINE.test(typed)))) continue;
     const line = readLine(bare);
     if (textProblem(line.text, MAX_LENGTH.item, true)) return { problem: 'tooLong', text: line.text };
     const key = foldText(line.text);

@@ -1,5 +1,6 @@
 import { addDays, daysBetween, eachDay, type IsoDate } from '../dates';
 import type { Plan, Slot, Stamp } from '../model';
+import { untickShort } from '../packing/untickShort';
 import { cleanForm, newSlot, type PlanForm } from './createPlan';
 import { sortSlots } from './slots';
 
@@ -46,7 +47,7 @@ export function revisePlan(plan: Plan, form: PlanForm, stamp: Stamp): Revision {
 
   return {
     lost: plan.slots.filter(slot => !fits(slot.date) && !isUntouched(slot)),
-    plan: {
+    plan: untickShort(plan, {
       ...plan,
       ...cleanForm(form),
       slots: sortSlots(slots),
@@ -55,6 +56,6 @@ export function revisePlan(plan: Plan, form: PlanForm, stamp: Stamp): Revision {
         .map(each => ({ ...each, date: moved(each.date) })),
       washDates: plan.washDates.filter(fits).map(moved),
       updatedAt: stamp.now,
-    },
+    }),
   };
 }

@@ -46,6 +46,7 @@ const Heading = memo(function Heading({ title, count }: { title: string; count?:
 
 const keyOf = (row: ListRow) => row.key;
 const kindOf = (row: ListRow) => row.kind;
+const UNDO_BAR_ROOM = 72;
 const NO_ANCHOR = { disabled: true };
 
 export function PackingList({ planId, rows, editing, header, onEdit, onOpenKit, ref }: Props): ReactElement {
@@ -86,6 +87,7 @@ export function PackingList({ planId, rows, editing, header, onEdit, onOpenKit, 
   return (
     <FlashList
       ref={list}
+      testID="packing-list"
       data={rows}
       keyExtractor={keyOf}
       getItemType={kindOf}
@@ -93,7 +95,7 @@ export function PackingList({ planId, rows, editing, header, onEdit, onOpenKit, 
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_ANCHOR}
-      contentContainerStyle={{ paddingHorizontal: side, paddingBottom: 24 }}
+      contentContainerStyle={{ paddingHorizontal: side, paddingBottom: UNDO_BAR_ROOM }}
       ListHeaderComponent={header}
     />
   );

@@ -10,6 +10,7 @@ import { Stitches } from '../../ui/Stitches';
 import { Text } from '../../ui/Text';
 import { FinishedTag } from './FinishedTag';
 
+/** Its height never changes with a tick, so the rows below stay put. */
 export function ProgressHeader({
   progress,
   occasion,
@@ -17,28 +18,16 @@ export function ProgressHeader({
   progress: PackingProgress;
   occasion: Occasion;
 }): ReactElement {
-  const { packed, total, complete } = progress;
+  const { packed, total, added, complete } = progress;
   const text = useText(packingText);
   const label = useText(commonText).packed(packed, total);
   const { width, largeText } = useLayout();
   const [wasUnfinished, setWasUnfinished] = useState(!complete);
   if (!complete && !wasUnfinished) setWasUnfinished(true);
 
-  // The count keeps to one line whatever is ticked, so that the rows below never move.
-  const scale = total > 99 || width < 320 ? 0.8 : 1;
-  const status = (
-    <Text
-      variant="small"
-      tone={complete ? 'thread' : 'muted'}
-      font={complete ? 'semibold' : 'regular'}
-      tabular
-      numberOfLines={1}
-      aria-live="polite"
-      style={box.shrink}
-    >
-      {complete ? text.allPacked : packed < total ? text.toGo(total - packed) : '\u00a0'}
-    </Text>
-  );
+  const scale = (total > 99 ? 0.8 : 1) * (width < 320 || largeText ? 0.8 : 1);
+  // New pieces are still to pack, although they are not on the list yet.
+  const toGo = total + added - packed;
   return (
     <View style={styles.header}>
       <View style={[box.spread, styles.line]}>
@@ -47,12 +36,15 @@ export function ProgressHeader({
           <Text variant="display" size={44 * scale} tone="muted">{`/${total}`}</Text>
           <Text variant="title" size={32 * scale} font="italic">{`\u00a0\u00a0${text.packed}`}</Text>
         </Text>
-        {!largeText && status}
+        {toGo > 0 && !largeText && (
+          <Text variant="small" tone="muted" tabular numberOfLines={1} style={box.shrink}>
+            {text.toGo(toGo)}
+          </Text>
+        )}
       </View>
-      <Stitches done={packed} total={total} label={label} />
-      {largeText && status}
+      <Stitches done={packed} total={total + added} label={label} />
       {complete && (
-        <View style={[styles.tag, { top: largeText ? 16 : -2 }]}>
+        <View accessible role="img" aria-label={text.allPacked} style={styles.tag}>
           <FinishedTag occasion={occasion} isNew={wasUnfinished} />
         </View>
       )}
@@ -63,5 +55,5 @@ export function ProgressHeader({
 const styles = StyleSheet.create({
   header: { paddingBottom: 8 },
   line: { alignItems: 'baseline' },
-  tag: { position: 'absolute', right: 14, pointerEvents: 'none' },
+  tag: { position: 'absolute', right: 8, bottom: 30 },
 });
