@@ -1,4 +1,5 @@
 import { today } from '../data/clock';
+import { useImport } from '../data/importPhotos';
 import { currentLibrary } from '../data/library';
 import { keepSweepingPhotos } from '../data/photos/sweepPhotos';
 import { watchEntitlement } from '../data/premium/watchEntitlement';
@@ -6,6 +7,7 @@ import { currentSettings } from '../data/settings';
 import { admitWaitingWithPremium } from '../data/waitingPieces';
 import { pruneWeather } from '../data/weather/storedWeather';
 import { applyLocale } from '../i18n/locale';
+import { holdClosingWhile } from '../platform/appLock';
 import { onForegroundChange } from '../platform/foreground';
 import { startMonitoring } from '../platform/monitoring';
 import { SCREENS, TABS } from './screens';
@@ -23,6 +25,7 @@ async function preloadScreens(): Promise<void> {
 
 export function startChores(): () => void {
   startMonitoring();
+  holdClosingWhile(() => useImport.getState().running);
   void preloadScreens();
   void pruneWeather(currentLibrary().plans.values(), today());
   const stops = [

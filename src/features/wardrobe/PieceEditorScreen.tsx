@@ -60,7 +60,9 @@ function PieceEditor({ piece }: { piece?: Piece }): ReactElement {
       return false;
     }
     if (!isWeightValid || (addsToWardrobe(piece, form) && !(await gate.admit('pieces')))) return false;
-    return (await saveChange((_, stamp) => savePiece(piece, form, stamp))) && leave();
+    // A photo taken in the app exists nowhere else.
+    const undo = piece?.photo && piece.photo.name !== form.photo?.name ? text.photoChanged : undefined;
+    return (await saveChange((_, stamp) => savePiece(piece, form, stamp), { undo })) && leave();
   }
 
   function takePhotos(photos: PickedPhoto[]) {

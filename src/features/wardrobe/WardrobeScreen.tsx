@@ -1,34 +1,23 @@
-import { useFocusEffect, useRoute } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useImport } from '../../data/importPhotos';
 import { usePieces } from '../../data/library';
-import { piecesById } from '../../domain/looks/lookPieces';
 import { NO_FILTER, type PieceFilter } from '../../domain/wardrobe/findPieces';
 import type { Category } from '../../domain/wardrobe/garments';
-import { onSystemBack } from '../../platform/systemBack';
 import { useLayout } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import type { ScreenProps } from '../routes';
 import { CategoryChips } from '../shared/CategoryChips';
 import { addPhotos } from './addPhotos';
 import { rescuePhotos } from './askForPhotos';
-import { DropZone } from './DropZone';
 import { EmptyWardrobe } from './home/EmptyWardrobe';
 import { ImportProgress } from './home/ImportProgress';
 import { SearchPanel } from './home/SearchPanel';
-import { SelectionActions, SelectionHeader } from './home/SelectionBars';
+import { SelectionHeader } from './home/SelectionHeader';
 import { useFoundPieces } from './home/useFoundPieces';
 import { type Selection, WardrobeGrid } from './home/WardrobeGrid';
 import { WardrobeHeader } from './home/WardrobeHeader';
 import { WardrobeNotices } from './home/WardrobeNotices';
-
-/** What listens to the whole window, and so only while this tab shows. It alone draws again when the tab changes. */
-function WhileShowing({ onBack }: { onBack: (() => void) | null }): ReactElement | null {
-  const isShowing = useRoute<ScreenProps<'Home'>['route']>().params?.tab === 'wardrobe';
-  useFocusEffect(useCallback(() => (isShowing && onBack ? onSystemBack(onBack) : undefined), [isShowing, onBack]));
-  return isShowing ? <DropZone onPhotos={addPhotos} /> : null;
-}
+import { WhileShowing } from './home/WhileShowing';
 
 export function WardrobeScreen(): ReactElement {
   const { side } = useLayout('wide');
@@ -51,12 +40,15 @@ export function WardrobeScreen(): ReactElement {
     narrow({ query: '', colour: null });
   }, [narrow]);
 
-  // A filter would hide the pieces that were just added, as if they were lost.
-  const [known, setKnown] = useState(all.size);
-  if (known !== all.size) {
-    setKnown(all.size);
-    if (isEmpty || (all.size > known && !isImporting)) setFilter(NO_FILTER);
-    if (isEmpty) setSelected(undefined);
+  // A filter would hide new pieces as if they were lost. During an import only its start clears it.
+  const [known, setKnown] = useState({ size: all.size, isImporting });
+  if (known.size !== all.size || known.isImporting !== isImporting) {
+    setKnown({ size: all.size, isImporting });
+    if (isEmpty || (!known.isImporting && (isImporting || all.size > known.size))) {
+      setFilter(NO_FILTER);
+      setSearching(false);
+      setSelected(undefined);
+    }
   }
 
   useEffect(() => void rescuePhotos(null).then(addPhotos), []);
@@ -64,8 +56,8 @@ export function WardrobeScreen(): ReactElement {
   return (
     <Screen>
       {selected ? (
-        <SelectionHeader selected={selected} shown={found.pieces} onChange={setSelected} />
-      ) : isSearching && !isEmpty ? (
+        <SelectionHeader selected={selected} onDone={stopSelecting} />
+      ) : isSearching ? (
         <SearchPanel filter={filter} onChange={narrow} onClose={stopSearch} />
       ) : (
         <WardrobeHeader isEmpty={isEmpty} onSearch={startSearch} onSelect={startSelecting} />
@@ -79,10 +71,15 @@ export function WardrobeScreen(): ReactElement {
       ) : (
         <>
           <CategoryChips value={filter.category} onChange={setCategory} side={side} />
-          <WardrobeGrid {...found} selected={selected} onSelect={setSelected} onShowAll={showAll} />
+          <WardrobeGrid
+            {...found}
+            isSearching={isSearching}
+            selected={selected}
+            onSelect={setSelected}
+            onShowAll={showAll}
+          />
         </>
       )}
-      {selected && <SelectionActions pieces={piecesById(all, [...selected])} onDone={stopSelecting} />}
       <WhileShowing onBack={selected ? stopSelecting : isSearching ? stopSearch : null} />
     </Screen>
   );

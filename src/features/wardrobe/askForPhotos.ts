@@ -10,6 +10,9 @@ import { confirm } from '../../ui/confirm';
 /** Names the editor that the open camera is shooting for. */
 const CAMERA_KEY = 'camera';
 
+/** Once the picker has been used, what lies in its folder may be on its way already. */
+let mayRescue = true;
+
 async function explain(problem: PickProblem): Promise<void> {
   const text = currentText(photoText);
   if (problem === 'noCamera' || problem === 'failed') return showToast(text[problem], 'error');
@@ -19,6 +22,7 @@ async function explain(problem: PickProblem): Promise<void> {
 
 /** Opens the camera or the library. Empty if that was cancelled, or refused and explained. */
 export async function askForPhotos(source: PickSource, editor: string | null = null): Promise<PickedPhoto[]> {
+  mayRescue = false;
   if (source === 'camera' && editor) void writeDocument('draft', CAMERA_KEY, editor);
   const picked = await pickPhotos(source);
   void writeDocument('draft', CAMERA_KEY, null);
@@ -27,12 +31,10 @@ export async function askForPhotos(source: PickSource, editor: string | null = n
   return [];
 }
 
-let isRescued = false;
-
 /** Once after each start, the photos that were on their way to this editor, or else to the wardrobe, when the app ended. */
 export async function rescuePhotos(editor: string | null): Promise<PickedPhoto[]> {
-  if (isRescued || readDocument('draft', CAMERA_KEY) !== editor) return [];
-  isRescued = true;
+  if (!mayRescue || readDocument('draft', CAMERA_KEY) !== editor) return [];
+  mayRescue = false;
   const photos = await strandedPhotos();
   void writeDocument('draft', CAMERA_KEY, null);
   return photos;

@@ -9,6 +9,7 @@ export const photoImportText = defineText({
     toReview: (n: number) => plural.en(n, '# new piece to check', '# new pieces to check'),
     review: 'Review',
     skipped: (n: number) => plural.en(n, '# file was skipped', '# files were skipped'),
+    skippedFile: (file: string) => `${file} was skipped.`,
     showAll: 'Show all',
     waiting: (n: number, limit: number) =>
       `${plural.en(n, '# piece is', '# pieces are')} waiting: the free version holds ${limit}.`,
@@ -30,6 +31,7 @@ export const photoImportText = defineText({
     toReview: n => plural.de(n, '# neues Teil zu prüfen', '# neue Teile zu prüfen'),
     review: 'Prüfen',
     skipped: n => plural.de(n, '# Datei übersprungen', '# Dateien übersprungen'),
+    skippedFile: file => `${file} wurde übersprungen.`,
     showAll: 'Alle zeigen',
     waiting: (n, limit) => `${plural.de(n, '# Teil wartet', '# Teile warten')}: Die Gratisversion fasst ${limit}.`,
     getPremium: 'Premium holen',
@@ -50,6 +52,7 @@ export const photoImportText = defineText({
     toReview: n => plural.fr(n, '# nouvelle pièce à vérifier', '# nouvelles pièces à vérifier'),
     review: 'Vérifier',
     skipped: n => plural.fr(n, '# fichier ignoré', '# fichiers ignorés'),
+    skippedFile: file => `${file} a été ignoré.`,
     showAll: 'Tout voir',
     waiting: (n, limit) =>
       `${plural.fr(n, '# pièce', '# pièces')} en attente\u00a0: la version gratuite en contient ${limit}.`,
@@ -71,6 +74,7 @@ export const photoImportText = defineText({
     toReview: n => plural.it(n, '# nuovo capo da controllare', '# nuovi capi da controllare'),
     review: 'Controlla',
     skipped: n => plural.it(n, '# file saltato', '# file saltati'),
+    skippedFile: file => `${file} è stato saltato.`,
     showAll: 'Mostra tutti',
     waiting: (n, limit) => `${plural.it(n, '# capo', '# capi')} in attesa: la versione gratuita ne contiene ${limit}.`,
     getPremium: 'Passa a Premium',

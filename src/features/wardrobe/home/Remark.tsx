@@ -24,6 +24,6 @@ export function Remark({ dismiss, ...notice }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  remark: { flexDirection: 'row', borderRadius: RADIUS },
+  remark: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS },
   notice: { marginRight: -16 },
 });

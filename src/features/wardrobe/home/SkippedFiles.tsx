@@ -11,7 +11,7 @@ import { GUTTER } from '../../../ui/theme';
 import { refusalText } from '../refusalText';
 import { Remark } from './Remark';
 
-const MOST_IN_PLACE = 3;
+const MOST_IN_PLACE = 2;
 
 /** Names each file that did not become a piece, and says why. */
 export function SkippedFiles(): ReactElement | null {
@@ -23,12 +23,12 @@ export function SkippedFiles(): ReactElement | null {
 
   const title = text.skipped(skipped.length);
   const isLong = skipped.length > MOST_IN_PLACE;
-  const lines = isLong ? [] : skipped.map(skip => `${skip.file} · ${refusalText(skip)}`);
+  const lines = isLong ? [title] : skipped.map(skip => `${text.skippedFile(skip.file)} ${refusalText(skip)}`);
   return (
     <>
       <Remark
         warning
-        text={[title, ...lines].join('\n')}
+        text={lines.join('\n')}
         action={isLong ? { title: text.showAll, onPress: () => setOpen(true) } : undefined}
         dismiss={{ label: common.close, onPress: dismissSkipped }}
       />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Bookmark } from 'lucide-react-native';
-import { type Dispatch, memo, type SetStateAction, useCallback } from 'react';
+import { type Dispatch, memo, type ReactElement, type SetStateAction, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Piece } from '../../../domain/model';
 import { useFormat, useText } from '../../../i18n/locale';
@@ -21,8 +21,32 @@ export type Selection = ReadonlySet<string> | undefined;
 
 interface Props extends Found {
   selected: Selection;
+  isSearching: boolean;
   onSelect: Dispatch<SetStateAction<Selection>>;
   onShowAll: () => void;
+}
+
+function Summary({ pieces, selected, onSelect }: Pick<Props, 'pieces' | 'selected' | 'onSelect'>): ReactElement {
+  const text = useText(wardrobeText);
+  const common = useText(commonText);
+  const navigation = useNavigation();
+  const hasAll = selected && pieces.every(piece => selected.has(piece.id));
+  return (
+    <View style={[box.spread, styles.summary]}>
+      <Text role="status" variant="small" tone="muted">
+        {common.pieces(pieces.length)}
+      </Text>
+      {selected ? (
+        <Button
+          kind="link"
+          title={hasAll ? text.selectNone : text.selectAll}
+          onPress={() => onSelect(new Set(hasAll ? [] : [...selected, ...pieces.map(piece => piece.id)]))}
+        />
+      ) : (
+        <Button kind="link" icon={Bookmark} title={text.savedLooks} onPress={() => navigation.navigate('SavedLooks')} />
+      )}
+    </View>
+  );
 }
 
 export const WardrobeGrid = memo(function WardrobeGrid({
@@ -30,15 +54,17 @@ export const WardrobeGrid = memo(function WardrobeGrid({
   lastWorn,
   view,
   selected,
+  isSearching,
   onSelect,
   onShowAll,
 }: Props) {
   const text = useText(wardrobeText);
-  const common = useText(commonText);
+  const { sample } = useText(commonText);
   const { neverWorn } = useText(pieceEditorText);
   const format = useFormat();
   const navigation = useNavigation();
   const { width, side } = useLayout('wide');
+  const hasSamples = useMemo(() => pieces.some(piece => piece.isSample), [pieces]);
 
   const open = useCallback((piece: Piece) => navigation.navigate('PieceEditor', { pieceId: piece.id }), [navigation]);
   const toggle = useCallback(
@@ -53,30 +79,11 @@ export const WardrobeGrid = memo(function WardrobeGrid({
     [onSelect],
   );
 
-  function wornNote(piece: Piece): string {
-    const date = lastWorn?.get(piece.id);
+  function noteOf(piece: Piece): string {
+    if (piece.isSample || !lastWorn) return piece.isSample ? sample : '';
+    const date = lastWorn.get(piece.id);
     return date ? format.range(date, date) : neverWorn;
   }
-
-  const header = (
-    <>
-      <WardrobeNotices />
-      <View style={[box.spread, styles.summary]}>
-        <Text role="status" variant="small" tone="muted">
-          {common.pieces(pieces.length)}
-        </Text>
-        <Button kind="link" icon={Bookmark} title={text.savedLooks} onPress={() => navigation.navigate('SavedLooks')} />
-      </View>
-    </>
-  );
-  const empty = (
-    <View style={[box.centre, styles.empty]}>
-      <Title level={2} centre>
-        {text.noMatch}
-      </Title>
-      <Button kind="link" title={text.showAll} onPress={onShowAll} />
-    </View>
-  );
 
   return (
     <PieceGrid
@@ -85,9 +92,21 @@ export const WardrobeGrid = memo(function WardrobeGrid({
       width={width}
       side={side}
       selected={selected}
-      noteOf={lastWorn && wornNote}
-      header={header}
-      empty={empty}
+      noteOf={lastWorn || hasSamples ? noteOf : undefined}
+      header={
+        <>
+          {!isSearching && <WardrobeNotices />}
+          <Summary pieces={pieces} selected={selected} onSelect={onSelect} />
+        </>
+      }
+      empty={
+        <View style={[box.centre, styles.empty]}>
+          <Title level={2} centre>
+            {text.noMatch}
+          </Title>
+          <Button kind="link" title={text.showAll} onPress={onShowAll} />
+        </View>
+      }
       onPress={selected ? toggle : open}
       onLongPress={toggle}
     />

@@ -49,4 +49,4 @@ export const WardrobeNotices = memo(function WardrobeNotices() {
   );
 });
 
-const styles = StyleSheet.create({ notices: { gap: 6 } });
+const styles = StyleSheet.create({ notices: { gap: 6, paddingTop: 2 } });

@@ -1,17 +1,17 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Piece } from '../../../domain/model';
 import { editPieces } from '../../../domain/wardrobe/editPieces';
 import { restyle, type Style } from '../../../domain/wardrobe/pieceForm';
 import { PiecePicture } from '../../../ui/PiecePicture';
-import { Sheet } from '../../../ui/Sheet';
+import { Sheet, useSheetWidth } from '../../../ui/Sheet';
 import { RADIUS, useColours } from '../../../ui/theme';
 import { saveChange } from '../../shared/saveChange';
 import { ColourField } from '../ColourField';
 import { wardrobeNamer } from '../namerAmong';
 import { TypeFields } from '../TypeFields';
 
-const SIZE = 140;
+const HEIGHT = 170;
 
 export interface Correction {
   id: string;
@@ -27,6 +27,10 @@ interface Props extends Pick<Correction, 'of'> {
 export function CorrectionSheet({ piece, of, onClose }: Props): ReactElement {
   const { garmentGround } = useColours();
   const [category, setCategory] = useState(piece.category);
+  const whole = useMemo(
+    () => ({ ...piece, photo: piece.photo && { ...piece.photo, crop: 'whole' as const } }),
+    [piece],
+  );
 
   function correct(style: Style) {
     const namer = wardrobeNamer(piece.id);
@@ -37,7 +41,7 @@ export function CorrectionSheet({ piece, of, onClose }: Props): ReactElement {
   return (
     <Sheet title={piece.name} onClose={onClose}>
       <View style={[styles.picture, { backgroundColor: garmentGround }]}>
-        <PiecePicture piece={piece} width={SIZE} height={SIZE} fill />
+        <PiecePicture piece={whole} width={useSheetWidth()} height={HEIGHT} fill />
       </View>
       {of === 'colour' ? (
         <ColourField value={piece.colour} onChange={colour => correct({ colour: colour ?? piece.colour })} />
@@ -57,7 +61,7 @@ export function CorrectionSheet({ piece, of, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { alignSelf: 'center', width: SIZE, height: SIZE, borderRadius: RADIUS, overflow: 'hidden' },
+  picture: { borderRadius: RADIUS, overflow: 'hidden' },
   // Room for the longest list, or the categories would jump under the thumb.
   types: { gap: 16, minHeight: 390 },
 });
