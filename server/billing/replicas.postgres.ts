@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startPostgres } from '../testing/postgres/startPostgres.ts';
+import { spawnServer } from '../testing/spawnServer.ts';
 import { startOpenMeteo } from '../testing/startOpenMeteo.ts';
 import { startGooglePlay } from './testing/startGooglePlay.ts';
-import { startReplica } from './testing/startReplica.ts';
 
 // A database of their own, since these tests crash it.
 let postgres: Awaited<ReturnType<typeof startPostgres>>;
@@ -18,6 +18,13 @@ async function connect() {
   await client.connect();
   onTestFinished(() => client.end());
   return client;
+}
+
+async function startReplica(env: Record<string, string>) {
+  const { child, url, exitCode } = spawnServer(env);
+  const kill = async () => void (child.kill('SIGKILL'), await exitCode);
+  onTestFinished(kill);
+  return { url: (await url)!, kill };
 }
 
 async function startCluster() {
