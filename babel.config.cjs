@@ -8,6 +8,7 @@ module.exports = {
     '@babel/plugin-transform-class-static-block',
     'react-native-worklets/plugin',
   ],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   overrides: [
     {
       // A function, since Metro also loads this file with no file name, which a pattern refuses.

@@ -8,7 +8,7 @@ const tests = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**'];
 
 // Node and Chromium have all of these, so only a phone would show the mistake.
 const NOT_ON_PHONES = `window document navigator location history localStorage sessionStorage indexedDB caches crypto
-  addEventListener matchMedia Worker WebAssembly TextDecoder ReadableStream CompressionStream DecompressionStream
+  addEventListener matchMedia Worker WebAssembly ReadableStream CompressionStream DecompressionStream
   Temporal Iterator FinalizationRegistry Buffer`.split(/\s+/);
 const NOT_IN_HERMES_INTL = [
   'PluralRules',

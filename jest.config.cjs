@@ -1,0 +1,21 @@
+const preset = require('@react-native/jest-preset');
+
+// Published as ES modules or as untranspiled source.
+const TRANSFORMED =
+  '@?react-native|@react-navigation|@shopify|@op-engineering|@dr.pogodin|@sentry|expo|burnt|lucide|kysely|uuid|p-limit|p-timeout|yocto-queue|image-meta|make-plural|unicode-segmenter';
+
+const project = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { ...preset.haste, defaultPlatform: platform },
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.phone.test.tsx'],
+  testEnvironment: '<rootDir>/test/phone/environment.cjs',
+  resolver: '<rootDir>/test/phone/resolver.cjs',
+  setupFiles: ['<rootDir>/test/phone/fakeLibraries.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/eachTest.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED})`],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, verbose: true };

@@ -1,0 +1,11 @@
+// Most libraries run their own JavaScript over the fake native modules that `launch` installs.
+// These bind to native code in other ways, so the fake takes the place of the package.
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-iap', () => require('./native/store'));
+jest.mock('react-native-nitro-image', () => require('./native/nitroImage'));
+jest.mock('onnxruntime-react-native', () => require('./native/onnxRuntime'));
+jest.mock('expo-modules-core', () => ({
+  requireNativeModule: () => ({ toastAsync: ({ title }) => globalThis.device.toasts.push(title) }),
+}));

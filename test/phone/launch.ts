@@ -1,0 +1,52 @@
+import { device } from './device';
+import * as camera from './native/camera';
+import * as files from './native/files';
+import * as sqlite from './native/sqlite';
+import * as system from './native/system';
+
+let running = null;
+
+/** Testing Library, bound to the app that is running. */
+export const app = () => running;
+
+const timers = new Set();
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = globalThis[name];
+  globalThis[name] = (...args) => {
+    const timer = start(...args);
+    timers.add(timer);
+    return timer;
+  };
+}
+
+/** Ends the app's process, and with it its timers and database connections. */
+export async function quit() {
+  await running?.cleanup();
+  running = null;
+  for (const timer of timers) clearTimeout(timer);
+  timers.clear();
+  for (const connection of device().connections.splice(0)) connection.close();
+  delete globalThis.__OPSQLiteProxy;
+}
+
+/** Starts the app as the phone does: from index.js, in a new process, over what the device has stored. */
+export async function launch() {
+  await quit();
+  jest.resetModules();
+  jest.doMock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+    ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+    findNodeHandle: camera.findNodeHandle,
+  }));
+  const { AppRegistry, Dimensions, NativeModules } = require('react-native');
+  Object.assign(NativeModules, camera, files, sqlite, system);
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../index');
+  const App = register.mock.calls[0][1]();
+
+  running = require('@testing-library/react-native/pure');
+  expect.extend(require('@testing-library/react-native/matchers'));
+  running.configure({ asyncUtilTimeout: Number(process.env.WAIT ?? 20_000) });
+  await running.render(require('react').createElement(App));
+}

@@ -1,0 +1,79 @@
+import { addDays, toUtc } from '../../src/domain/dates';
+import { aLook, aPiece, aPlan } from '../data/build';
+import { lisbonToday } from './backend';
+import { app, launch } from './launch';
+
+const LISBON = { latitude: 38.72, longitude: -9.14, timezone: 'Europe/Lisbon' };
+
+export const inDays = days => addDays(lisbonToday(), days);
+
+export const find = (role, name) => app().screen.findByRole(role, { name });
+export const findText = text => app().screen.findByText(text);
+export const eventually = check => app().waitFor(check);
+
+export async function tap(name, role = 'button') {
+  await app().fireEvent.press(await find(role, name));
+}
+
+export async function type(label, text) {
+  const field = await eventually(() => {
+    const found = app()
+      .screen.getAllByLabelText(label)
+      .findLast(each => each.type === 'TextInput');
+    if (!found) throw new Error(`There is no field "${label}".`);
+    return found;
+  });
+  await app().fireEvent.changeText(field, text);
+}
+
+export async function pickDay(date) {
+  const name = new RegExp(` ${toUtc(date).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' })}$`);
+  await find('button', 'Next month');
+  if (!app().screen.queryByRole('checkbox', { name })) await tap('Next month');
+  await tap(name, 'checkbox');
+}
+
+/** Starts the app with this already in its database. */
+export async function launchWith(put) {
+  await launch();
+  await app().screen.findAllByRole('tab');
+  const { commit, whenWritten } = require('../../src/data/library');
+  await app().act(async () => {
+    await commit(() => ({ put }));
+    await whenWritten();
+  });
+}
+
+/** A three-day trip to Lisbon whose first two looks share the jeans: five pieces in all, and a dress left at home. */
+export function dressedTrip() {
+  const names = {
+    jeans: 'Jeans',
+    tshirt: 'Striped tee',
+    shirt: 'Linen shirt',
+    sneakers: 'Sneakers',
+    boots: 'Boots',
+    dress: 'Swing dress',
+  };
+  const pieces = Object.entries(names).map(([garment, name]) => aPiece(garment, { name }));
+  const [jeans, tee, shirt, sneakers, boots] = pieces;
+  const looks = [
+    aLook([tee, jeans, sneakers], { name: 'Tram 28' }),
+    aLook([shirt, jeans, boots], { name: 'Fado night' }),
+  ];
+  const stop = {
+    id: 'lisbon',
+    name: 'Lisbon',
+    region: null,
+    country: 'Portugal',
+    position: LISBON,
+    startDate: inDays(2),
+  };
+  const plan = aPlan({ title: 'Spring break', startDate: inDays(2), endDate: inDays(4), stops: [stop] }, looks);
+  return { pieces, looks, plans: [plan] };
+}
+
+export async function openDressedTrip() {
+  await launchWith(dressedTrip());
+  await tap(/Spring break/);
+  await find('button', /^Day 1: /);
+}
