@@ -1,3 +1,4 @@
+import html2canvas from 'html2canvas-pro';
 import type { HostInstance } from 'react-native';
 import { keepCapture } from './capturedFiles.web';
 import type { SharedFile } from './Sharing';
@@ -10,15 +11,21 @@ export async function capture(
   pixels: { width: number; height: number },
 ): Promise<SharedFile> {
   const element = view as unknown as HTMLElement;
-  const [{ default: html2canvas }] = await Promise.all([import('html2canvas-pro'), document.fonts.ready]);
+
+  const isNeeded = (other: Element) =>
+    other.contains(element) || element.contains(other) || document.head.contains(other);
   const canvas = await html2canvas(element, {
     ...pixels,
     scale: 1,
     logging: false,
-    // The library copies the whole page first. Only the styles and the view are needed.
-    ignoreElements: other => !(other.contains(element) || element.contains(other) || document.head.contains(other)),
-    // A preview is scaled down and clipped by what holds it.
-    onclone: (page, copy) => page.body.replaceChildren(copy),
+    // The library first copies the whole page, and every computed style of each shape in an SVG. Neither is needed.
+    ignoreElements: other => !isNeeded(other) || other.parentElement instanceof SVGElement,
+    onclone: (page, copy) => {
+      const drawings = element.querySelectorAll('svg');
+      copy.querySelectorAll('svg').forEach((empty, index) => empty.replaceWith(drawings.item(index).cloneNode(true)));
+      // A preview is scaled down and clipped by what holds it.
+      page.body.replaceChildren(copy);
+    },
   });
   const blob = await new Promise<Blob | null>(resolve => canvas.toBlob(resolve, 'image/png'));
   if (!blob) throw new Error('The picture could not be encoded');

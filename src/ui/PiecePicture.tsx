@@ -93,6 +93,7 @@ export const PiecePicture = memo(function PiecePicture({ piece: { photo, type, c
     );
   }
 
+  if (!photo && !fill) return picture();
   return <View style={[box.centre, { width, height }]}>{picture()}</View>;
 });
 

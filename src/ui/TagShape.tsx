@@ -28,12 +28,23 @@ interface Props {
   thread?: string;
   /** Of corners, hole and loop, against the tags on Plans. */
   scale?: number;
+  /** Clear room round the outline, which keeps the edges smooth on a tag that is turned. */
+  bleed?: number;
 }
 
 const LOOP_ROOM = 44;
 
 /** A luggage tag, laid behind its siblings. */
-export const TagShape = memo(function TagShape({ width: w, height: h, colour, end, ground, thread, scale = 1 }: Props) {
+export const TagShape = memo(function TagShape({
+  width: w,
+  height: h,
+  colour,
+  end,
+  ground,
+  thread,
+  scale = 1,
+  bleed = 0,
+}: Props) {
   const clip = (end === 'top' ? 46 : 22) * scale;
   const corners: Point[] =
     end === 'top'
@@ -54,14 +65,15 @@ export const TagShape = memo(function TagShape({ width: w, height: h, colour, en
           [0, clip],
         ];
   const [cx, cy, r] = end === 'top' ? [w / 2, 23 * scale, 6 * scale] : [21 * scale, h / 2, 4.5 * scale];
-  const above = thread ? LOOP_ROOM * scale : 0;
+  const above = thread ? LOOP_ROOM * scale : bleed;
+  const [width, height] = [w + 2 * bleed, h + above + bleed];
   return (
     <Svg
       aria-hidden
-      width={w}
-      height={h + above}
-      viewBox={`0 ${-above} ${w} ${h + above}`}
-      style={[styles.behind, { top: -above }]}
+      width={width}
+      height={height}
+      viewBox={`${-bleed} ${-above} ${width} ${height}`}
+      style={[styles.behind, { left: -bleed, top: -above }]}
     >
       <Path d={roundedOutline(corners, (end === 'top' ? 17 : 11) * scale)} fill={colour} />
       <Circle cx={cx} cy={cy} r={2 * r} fill="#fff" opacity={0.55} />
@@ -80,4 +92,4 @@ export const TagShape = memo(function TagShape({ width: w, height: h, colour, en
   );
 });
 
-const styles = StyleSheet.create({ behind: { position: 'absolute', left: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({ behind: { position: 'absolute', pointerEvents: 'none' } });

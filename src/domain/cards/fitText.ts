@@ -15,7 +15,7 @@ export const LEADING: Record<Face, number> = { serif: 1.02, sans: 1.3 };
 
 /** Widths in em, from the Instrument typefaces. Other scripts and emoji come from the system's. */
 const WIDTHS: [RegExp, serif: number, sans: number][] = [
-  [/^[\s.,·:;!|'’iljI]/, 0.2, 0.24],
+  [/^[\s.,:;!|'’iljI]/, 0.2, 0.24],
   [/^[frtJ1()/*-]/, 0.29, 0.4],
   [/^[mwMW@%œæ]/, 0.68, 0.95],
   [/^[A-Z&–]/, 0.51, 0.7],
@@ -67,8 +67,10 @@ export function fitText(
     return { size, lines: wrap(words, narrow) };
   }
 
-  const parts = words.flatMap(word => (word[1] > width / least ? [...splitGraphemes(word[0])].map(measured) : [word]));
-  const lines = wrap(parts, width / least);
+  const lines = wrap(
+    words.flatMap(([word]) => [...splitGraphemes(word)].map(measured)),
+    width / least,
+  );
   const shown = lines.slice(0, linesAt(least));
   return { size: least, lines: lines.length > shown.length ? [...shown.slice(0, -1), `${shown.at(-1)}…`] : shown };
 }

@@ -75,3 +75,16 @@ test('a spread shows a plan’s variety, not its first pieces', () => {
   expect(new Set(spread.map(each => each.garment.type))).toEqual(new Set(['tshirt', 'dress', 'jeans', 'loafers']));
   expect(spread.length).toBeLessThanOrEqual(6);
 });
+
+test.each(['skirt', 'shorts', 'jeans'])('%s never lie above the top they go with', type => {
+  const look = [
+    garment('longsleeve', 1.08),
+    garment(type, type === 'jeans' ? 0.48 : 1),
+    garment('loafers', 0.8),
+    garment('hat', 1.6),
+  ];
+  const placements = layOutLook(look, { width: 169, height: 154 });
+  const middle = wanted =>
+    placements.filter(each => each.garment.type === wanted).map(each => each.top + each.height / 2)[0];
+  expect(middle(type)).toBeGreaterThanOrEqual(middle('longsleeve'));
+});

@@ -58,7 +58,7 @@ function lap(above: Row<Garment> | undefined, below: Row<Garment>, overlap: Over
 /** A layer slides further under its neighbour than other clothes do. */
 function sideLap(column: Column<Garment>, overlap: Overlap): number {
   const clothes = column.flat().filter(each => isClothing(each.garment));
-  if (clothes.length === 0) return overlap.things;
+  if (clothes.length === 0) return overlap.clothes / 2;
   return clothes.every(each => each.garment.isLayer) ? overlap.layer : overlap.clothes;
 }
 
@@ -123,6 +123,16 @@ function place<G extends Garment>(columns: Column<G>[], overlap: Overlap): Place
   return placements;
 }
 
+/** An arrangement may be smaller if that keeps a bottom from lying above its top, or puts the top right over it. */
+function grace(placements: readonly Placement[]): number {
+  const find = (category: Category) =>
+    placements.find(({ garment }) => garment.category === category && !garment.isLayer);
+  const [top, bottom] = [find('top'), find('bottom')];
+  if (!top || !bottom) return 1;
+  const drop = bottom.top + bottom.height / 2 - (top.top + top.height / 2);
+  return drop < -1 ? 0.7 : drop > top.height * 0.6 ? 1.12 : 1;
+}
+
 /** Lays a look out in a frame, back to front. The order in which its pieces were chosen makes no difference. */
 export function layOutLook<G extends Garment>(garments: readonly G[], frame: Size): Placement<G>[] {
   if (garments.length === 0) return [];
@@ -131,13 +141,13 @@ export function layOutLook<G extends Garment>(garments: readonly G[], frame: Siz
   const lowest = Math.max(...boxes.map(box => box.height));
   const highest = sum(boxes.map(box => box.height));
 
-  let best = { scale: 0, placements: boxes };
+  let best = { score: 0, placements: boxes };
   for (let step = 0; step <= HEIGHTS_TRIED; step++) {
     const height = lowest * (highest / lowest) ** (step / HEIGHTS_TRIED);
     const placements = place(intoColumns(boxes, height, overlap), overlap);
     const bounds = boundsOf(placements);
-    const scale = Math.min(frame.width / bounds.width, frame.height / bounds.height);
-    if (scale > best.scale) best = { scale, placements };
+    const score = Math.min(frame.width / bounds.width, frame.height / bounds.height) * grace(placements);
+    if (score > best.score) best = { score, placements };
   }
   return backToFront(fitInto(best.placements, frame, garments.length === 1 ? 0.84 : 0.96));
 }

@@ -3,7 +3,7 @@ import { Check, Download, EyeOff, Share, Sparkles } from 'lucide-react-native';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type CardLook, cardPages } from '../../domain/cards/cardPages';
+import type { CardLook } from '../../domain/cards/cardPages';
 import type { Plan } from '../../domain/model';
 import { useText } from '../../i18n/locale';
 import { cardsText } from '../../i18n/texts/cards';
@@ -13,11 +13,12 @@ import { box, useLayout } from '../../ui/layout';
 import { WatchPhotos } from '../../ui/PhotoLoads';
 import { Body, BottomBar } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
-import { RADIUS, TARGET, useColours } from '../../ui/theme';
-import { aspectOf, Card } from './Card';
-import { cardContent, describeCard } from './cardContent';
+import { TARGET } from '../../ui/theme';
+import { aspectOf } from './Card';
+import { cardContent, miniatureContent } from './cardContent';
 import { LayoutPicker } from './LayoutPicker';
 import { Pager } from './Pager';
+import { Preview } from './Preview';
 import { useCardExport } from './useCardExport';
 import { type CardChoices, useCards } from './useCards';
 
@@ -30,12 +31,10 @@ interface Props {
 /** What the bars and the controls take of the screen's height. */
 const CONTROLS_HEIGHT = 352;
 const LEAST_PREVIEW = 300;
-const MINIATURE_LOOKS = 3;
 
 export function CardStudio({ plan, dressed, slotId }: Props): ReactElement {
   const text = useText(cardsText);
   const navigation = useNavigation();
-  const colours = useColours();
   const { width, height, largeText } = useLayout();
   const insets = useSafeAreaInsets();
   const { choices, subject, pages, ...cards } = useCards(plan, dressed, slotId);
@@ -45,13 +44,20 @@ export function CardStudio({ plan, dressed, slotId }: Props): ReactElement {
 
   const page = Math.min(turn?.page ?? choices.page, pages.length - 1);
   const content = useMemo(() => cardContent(subject, pages[page] ?? [], page, pages.length), [subject, pages, page]);
-  const miniature = useMemo(
-    () => cardContent(subject, cardPages(subject.looks.slice(0, MINIATURE_LOOKS), 'tag')[0] ?? [], 0, 1),
-    [subject],
-  );
+  const miniature = useMemo(() => miniatureContent(subject), [subject]);
   const pager = isWholePlan
-    ? { index: page, count: pages.length, onChange: (index: number) => choose({ page: index }) }
-    : { index: choices.look, count: dressed.length, onChange: (look: number) => choose({ look }) };
+    ? {
+        index: page,
+        count: pages.length,
+        place: text.cardOf(page + 1, pages.length),
+        onChange: (index: number) => choose({ page: index }),
+      }
+    : {
+        index: choices.look,
+        count: dressed.length,
+        place: text.lookOf(choices.look + 1, dressed.length),
+        onChange: (look: number) => choose({ look }),
+      };
   const room = height - insets.top - insets.bottom - CONTROLS_HEIGHT - (pager.count > 1 ? TARGET : 0);
   const stageHeight = Math.min(Math.max(room, LEAST_PREVIEW), width / aspectOf('tag'));
 
@@ -79,23 +85,16 @@ export function CardStudio({ plan, dressed, slotId }: Props): ReactElement {
           onChange={value => choose({ isWholePlan: value })}
         />
         <View>
-          <View style={[box.centre, { height: stageHeight }]}>
-            <View
-              accessible
-              role="img"
-              aria-label={text.preview(describeCard(content))}
-              style={[styles.frame, { borderColor: colours.line }]}
-            >
-              <WatchPhotos value={loads}>
-                <Card
-                  ref={card}
-                  content={content}
-                  layout={layout}
-                  height={Math.min(stageHeight, width / aspectOf(layout)) - 2}
-                />
-              </WatchPhotos>
-            </View>
-          </View>
+          <WatchPhotos value={loads}>
+            <Preview
+              ref={card}
+              content={content}
+              layout={layout}
+              width={width}
+              height={stageHeight}
+              isUrgent={turn !== null}
+            />
+          </WatchPhotos>
           {pager.count > 1 && <Pager {...pager} />}
         </View>
         <LayoutPicker content={miniature} value={layout} onChange={value => choose({ layout: value, page: 0 })} />
@@ -135,7 +134,6 @@ export function CardStudio({ plan, dressed, slotId }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   body: { gap: 10, paddingTop: 0, paddingBottom: 0 },
-  frame: { overflow: 'hidden', borderRadius: RADIUS, borderWidth: 1 },
   toggles: { justifyContent: 'center', marginTop: -6 },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_LAYOUTS, type CardLayout } from '../../domain/cards/cardPages';
 import { useText } from '../../i18n/locale';
@@ -22,9 +22,7 @@ const MINIATURE_PIXELS = 240;
 export function LayoutPicker({ content, value, onChange }: Props): ReactElement {
   const text = useText(cardsText);
   const colours = useColours();
-  // The miniatures can wait for the card itself.
-  const shown = useDeferredValue<CardContent | null>(content, null);
-  const miniature = useMemo(() => shown && { ...shown, smallPrint: '', page: '', hasMark: false }, [shown]);
+  const miniature = useDeferredValue<CardContent | null>(content, null);
   return (
     <View role="radiogroup" aria-label={text.layout} style={styles.row}>
       {(Object.keys(CARD_LAYOUTS) as CardLayout[]).map(layout => {

@@ -44,8 +44,7 @@ export interface CardContent {
   hasMark: boolean;
 }
 
-export const dotted = (parts: readonly (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
+const dotted = (parts: readonly (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
 /** Only a forecast goes unmarked. The small print explains the marks. */
 const marked = (words: string, source: DayWeather['source']) =>
@@ -65,7 +64,10 @@ function summaryWords({ source, temperatures, feels, wetDays, daysCovered }: Wea
   const [low = '', high = ''] = feels?.map(each => feel[each]) ?? temperatures?.map(currentFormat().temperature) ?? [];
   const isPlain = /^\d/.test(low);
   const span = low === high ? high : isPlain ? `${low.slice(0, -1)}–${high}` : text.between(low, high.toLowerCase());
-  const rain = wetDays > 0 && source !== 'typical' ? `, ${days === 1 ? text.wet : text.wetDays(wetDays)}` : '';
+  const rain =
+    wetDays > 0 && source !== 'typical'
+      ? `, ${days === 1 ? text.wet : text.wetDays(wetDays).replaceAll(' ', '\u00a0')}`
+      : '';
   return marked(span + rain, source) + (daysCovered < days ? ` (${text.daysOf(daysCovered, days)})` : '');
 }
 
@@ -136,6 +138,15 @@ export function cardContent(
     hasMark: subject.hasMark,
   };
 }
+
+/** Enough of a card to tell its layout by, and quick to draw. */
+export function miniatureContent(subject: CardSubject): CardContent {
+  const content = cardContent(subject, subject.looks.slice(0, 3), 0, 1);
+  const looks = content.looks.map(look => ({ ...look, pieces: look.pieces.slice(0, 3), detail: '' }));
+  return { ...content, looks, weather: null, smallPrint: '', hasMark: false };
+}
+
+export const tallyLine = ({ counts, weather }: CardContent): string => dotted([counts.join(', '), weather?.words]);
 
 /** The card for those who cannot see it. */
 export function describeCard({ title, subtitle, looks, weather, smallPrint }: CardContent): string {

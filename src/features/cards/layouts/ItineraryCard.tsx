@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { LIGHT, TAG_COLOURS } from '../../../ui/theme';
-import { type CardContent, dotted } from '../cardContent';
+import { type CardContent, tallyLine } from '../cardContent';
 import { type Align, type Area, CARD_UNITS, Pieces, Shapes, Words } from './canvas';
 import { Caption, Foot, Stitch } from './parts';
 
@@ -63,7 +63,7 @@ export function ItineraryCard({ content }: { content: CardContent }): ReactEleme
         {content.subtitle}
       </Words>
       <Words area={[28, 100, 304, 16]} size={10} least={6} tone="muted" drop={0}>
-        {dotted([content.counts.join(', '), content.weather?.words])}
+        {tallyLine(content)}
       </Words>
       <Stitch area={[lineX - 1, HEAD + 2, 2, BOTTOM - HEAD - 8]} />
       {content.looks.map((look, index) => {

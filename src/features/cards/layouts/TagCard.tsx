@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { TagShape } from '../../../ui/TagShape';
 import { LIGHT, TAG_COLOURS } from '../../../ui/theme';
-import { type CardContent, dotted } from '../cardContent';
+import { weatherIcon } from '../../../ui/weatherIcons';
+import { type CardContent, tallyLine } from '../cardContent';
 import { type Area, Shapes, Unit, useArea, Words } from './canvas';
-import { CaptionedLook, Mark, MARK_WIDTH, Stitch, Tally } from './parts';
+import { CaptionedLook, Mark, MARK_WIDTH, Sign, Stitch } from './parts';
 
 const WIDTH = 308;
 const HEIGHT = 402;
@@ -30,6 +31,25 @@ const PLACES: Area[][] = [
   ],
 ];
 
+function Tally({ content: { counts, weather } }: { content: CardContent }): ReactElement {
+  const [pieces = '', looks] = [...counts].reverse();
+  return (
+    <>
+      {looks && <Words area={[172, 268, 116, 26]} size={25} font="serif" align="left">{`${looks},`}</Words>}
+      <Words area={[172, 293, 116, 26]} size={25} font="italic" align="left">
+        {pieces}
+      </Words>
+      <Stitch area={[172, 326, 116, 2]} />
+      {weather && <Sign of={weatherIcon(weather.sky)} area={[172, 336, 13, 13]} />}
+      {weather && (
+        <Words area={[190, 336, 102, 40]} size={10} least={7} align="left" drop={0}>
+          {weather.words}
+        </Words>
+      )}
+    </>
+  );
+}
+
 export function TagCard({ content }: { content: CardContent }): ReactElement {
   const { looks } = content;
   const tag = useArea([26, 24, WIDTH, HEIGHT]);
@@ -44,6 +64,7 @@ export function TagCard({ content }: { content: CardContent }): ReactElement {
           end="top"
           ground={LIGHT.thread}
           scale={unit * 0.92}
+          bleed={2}
         />
         <Shapes area={[WIDTH / 2 - 30, -40, 60, 64]}>
           <Path
@@ -54,7 +75,7 @@ export function TagCard({ content }: { content: CardContent }): ReactElement {
             strokeLinecap="round"
           />
         </Shapes>
-        <Words area={[22, 37, WIDTH - 44, 48]} size={40} least={12} font="serif" drop={0.7}>
+        <Words area={[22, 37, WIDTH - 44, 48]} size={40} least={11} font="serif" drop={0.7}>
           {content.title}
         </Words>
         <Words area={[16, 84, WIDTH - 32, 20]} size={11} least={7} drop={0.2}>
@@ -67,12 +88,12 @@ export function TagCard({ content }: { content: CardContent }): ReactElement {
           );
         })}
         {looks.length === 3 ? (
-          <Tally content={content} left={172} top={268} width={116} size={25} />
+          <Tally content={content} />
         ) : (
           <>
             <Stitch area={[24, 368, WIDTH - 48, 2]} />
             <Words area={[18, 373, WIDTH - 36, 14]} size={9.5} least={6} font="medium">
-              {dotted([content.counts.join(', '), content.weather?.words])}
+              {tallyLine(content)}
             </Words>
           </>
         )}

@@ -63,6 +63,7 @@ interface WordsProps extends Pick<TextProps, 'font' | 'tone'> {
 
 /** Lines get this much room to spare, so that the system never breaks one again. */
 const SPARE = 200;
+const AIRY_DOT = '\u00a0\u00a0·\u00a0\u00a0';
 const SHARE_ON_LEFT = { left: 0, center: 0.5, right: 1 };
 
 /** Text that fits its area. */
@@ -84,7 +85,7 @@ export function Words({
   // Taller than the step, or phones cut off accents and descenders.
   const lineHeight = size * 1.4;
   const first = top + (height - step * lines.length) * drop - (lineHeight - step) / 2;
-  return lines.map((line, index) => (
+  return lines.filter(Boolean).map((line, index) => (
     <Title
       key={index}
       font={font}
@@ -99,7 +100,7 @@ export function Words({
         textAlign: align,
       }}
     >
-      {line}
+      {line.replaceAll(' · ', AIRY_DOT)}
     </Title>
   ));
 }

@@ -1,11 +1,9 @@
-import { Tag } from 'lucide-react-native';
-import type { LucideIcon } from 'lucide-react-native';
+import { type LucideIcon, Tag } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Line } from 'react-native-svg';
 import { Icon } from '../../../ui/Icon';
 import { LIGHT, type Tone } from '../../../ui/theme';
-import { weatherIcon } from '../../../ui/weatherIcons';
 import type { CardContent, LookContent } from '../cardContent';
 import { type Align, type Area, Pieces, Shapes, useArea, Words } from './canvas';
 
@@ -31,7 +29,7 @@ export function Stitch({ area }: { area: Area }): ReactElement {
   );
 }
 
-function Symbol({ of, area, tone }: { of: LucideIcon; area: Area; tone?: Tone }): ReactElement {
+export function Sign({ of, area, tone }: { of: LucideIcon; area: Area; tone?: Tone }): ReactElement {
   const style = useArea(area);
   return (
     <View style={style}>
@@ -40,27 +38,12 @@ function Symbol({ of, area, tone }: { of: LucideIcon; area: Area; tone?: Tone })
   );
 }
 
-export function Weather({
-  weather,
-  area: [left, top, width, height],
-}: Pick<CardContent, 'weather'> & { area: Area }): ReactElement | null {
-  if (!weather) return null;
-  return (
-    <>
-      <Symbol of={weatherIcon(weather.sky)} area={[left, top, 13, 13]} />
-      <Words area={[left + 18, top, width - 18, height]} size={10} least={7} align="left" drop={0}>
-        {weather.words}
-      </Words>
-    </>
-  );
-}
-
 export const MARK_WIDTH = 88;
 
 export function Mark({ left, top, tone }: { left: number; top: number; tone: Tone }): ReactElement {
   return (
     <>
-      <Symbol of={Tag} area={[left, top + 1.5, 9, 9]} tone={tone} />
+      <Sign of={Tag} area={[left, top + 1.5, 9, 9]} tone={tone} />
       <Words area={[left + 12, top, MARK_WIDTH - 12, 12]} size={8} font="semibold" tone={tone} align="left">
         {APP_NAME}
       </Words>
@@ -128,43 +111,6 @@ export function CaptionedLook({
     <>
       <Pieces area={[left, top, width, height - caption]} pieces={look.pieces} />
       <Caption look={look} area={[left + 3, top + height - caption, width - 6, caption]} />
-    </>
-  );
-}
-
-/** "3 looks, 9 pieces" over a stitch and the weather. */
-export function Tally({
-  content: { counts, weather },
-  left,
-  top,
-  width,
-  size,
-}: {
-  content: CardContent;
-  left: number;
-  top: number;
-  width: number;
-  size: number;
-}): ReactElement {
-  const below = top + counts.length * size + size * 0.3;
-  return (
-    <>
-      {counts.map((count, index) => {
-        const isLast = index === counts.length - 1;
-        return (
-          <Words
-            key={count}
-            area={[left, top + index * size, width, size]}
-            size={size}
-            font={isLast ? 'italic' : 'serif'}
-            align="left"
-          >
-            {isLast ? count : `${count},`}
-          </Words>
-        );
-      })}
-      <Stitch area={[left, below, width, 2]} />
-      <Weather weather={weather} area={[left, below + 10, width, 40]} />
     </>
   );
 }

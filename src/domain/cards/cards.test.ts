@@ -1,0 +1,78 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { aLibrary, aLook, aPiece, aPlan } from '../../../test/data/build';
+import { cardFileName } from './cardFileName';
+import { cardPages, dressedSlots } from './cardPages';
+import { fitText, LEADING } from './fitText';
+
+function dressed(sizes, endDate = '2027-08-08') {
+  const outfits = sizes.map(size => Array.from({ length: size }, () => aPiece()));
+  const looks = outfits.map(pieces => aLook(pieces));
+  return dressedSlots(aLibrary({ pieces: outfits.flat(), looks }), aPlan({ endDate }, looks));
+}
+
+test.each([
+  ['tag', 15, 4],
+  ['itinerary', 9, 7],
+  ['cover', 12, 5],
+])('60 days of six pieces fill %s cards in order', (layout, count, most) => {
+  const looks = dressed(Array(60).fill(6));
+  const pages = cardPages(looks, layout);
+  expect(pages).toHaveLength(count);
+  expect(Math.max(...pages.map(page => page.length))).toBe(most);
+  expect(pages.flat()).toEqual(looks);
+  expect(looks).toHaveLength(60);
+});
+
+test('empty days and emptied looks are skipped, and no card is left with a lone look', () => {
+  expect(cardPages(dressed([2, 0, 2, 2, 2, 2]), 'tag').map(page => page.length)).toEqual([3, 2]);
+});
+
+test('a very large look is shown in parts that hold every piece', () => {
+  const [look] = dressed([23]);
+  const parts = cardPages([look], 'tag').flat();
+  expect(parts.map(each => each.part)).toEqual([
+    [1, 3],
+    [2, 3],
+    [3, 3],
+  ]);
+  expect(parts.flatMap(each => each.pieces)).toEqual(look.pieces);
+});
+
+const TITLE = { face: 'serif', width: 264, height: 48, size: 40, least: 11 };
+
+test('a short title keeps its size, and a long one breaks between words', () => {
+  expect(fitText('Lisbon & Porto', TITLE)).toEqual({ size: 40, lines: ['Lisbon & Porto'] });
+  expect(fitText('Großmutters Geburtstagswochenende in Garmisch-Partenkirchen!', TITLE).lines).toEqual([
+    'Großmutters Geburtstagswochenende',
+    'in Garmisch-Partenkirchen!',
+  ]);
+});
+
+test('a title of 60 characters loses none, splits no emoji and stays in its height', async () => {
+  const titles = fc.array(fc.constantFrom('W', 'i', 'ü', ' ', '-', '東', '👩‍👩‍👧', '🇪🇸'), {
+    minLength: 1,
+    maxLength: 60,
+    size: 'max',
+  });
+  const letters = text => [...new Intl.Segmenter().segment(text.replaceAll(' ', ''))].map(each => each.segment);
+  await fc.assert(
+    fc.property(titles, title => {
+      const { size, lines } = fitText(title.join(''), TITLE);
+      expect(lines.flatMap(letters)).toEqual(title.filter(letter => letter !== ' '));
+      expect(lines.length * size * LEADING.serif).toBeLessThanOrEqual(TITLE.height);
+    }),
+    { seed: 9, numRuns: 200 },
+  );
+});
+
+test('text that cannot fit ends in an ellipsis', () => {
+  expect(
+    fitText('one two three four five six', { face: 'sans', width: 50, height: 13, size: 10, least: 10 }).lines,
+  ).toEqual(['one two t…']);
+});
+
+test('file names are plain and sort by page', () => {
+  expect(cardFileName('../Zürich & "Genève"', 'tag', 2, 15)).toBe('zurich-geneve-tag-03.png');
+  expect(cardFileName('🌴', 'cover', 0, 1)).toBe('outfits-cover.png');
+});
