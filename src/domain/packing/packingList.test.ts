@@ -184,7 +184,7 @@ describe('bag weight', () => {
   });
 });
 
-test('after any edits, Regenerate lists what is needed once and keeps every tick and extra', () => {
+test('after any edits, Regenerate lists what is needed once and keeps every tick and extra', async () => {
   const piece = fc.constantFrom(tee, shirt, jeans, coat);
   const onNth = action =>
     fc.nat(5).map(
@@ -214,5 +214,5 @@ test('after any edits, Regenerate lists what is needed once and keeps every tick
     expect(edit(after, regenerate)).toBe(after);
     expect(bagWeight(library, after)).toBe(bagWeight(library, before));
   };
-  fc.assert(fc.property(fc.array(step, { maxLength: 20 }), holds), { seed: 1, numRuns: 300 });
+  await fc.assert(fc.property(fc.array(step, { maxLength: 20 }), holds), { seed: 1, numRuns: 300 });
 });
