@@ -10,7 +10,11 @@ async function loadSentry() {
     enableNative: false,
     enableNativeNagger: false,
     enableAutoSessionTracking: false,
-    integrations: [Sentry.reactNativeErrorHandlersIntegration(), Sentry.dedupeIntegration()],
+    integrations: [
+      Sentry.reactNativeErrorHandlersIntegration(),
+      Sentry.createReactNativeRewriteFrames(),
+      Sentry.dedupeIntegration(),
+    ],
   });
   return Sentry;
 }

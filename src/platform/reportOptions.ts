@@ -44,7 +44,7 @@ function rebuild(event: ErrorEvent, { originalException }: EventHint, system: st
     type: undefined,
     event_id: event.event_id,
     timestamp: event.timestamp,
-    platform: event.platform,
+    platform: 'javascript',
     level: event.level,
     release: event.release,
     // Among the SDK's settings is the one that tells Sentry not to store the sender's address.
