@@ -19,10 +19,12 @@ export type WeatherByDate = ReadonlyMap<string, DayWeather>;
 const EVENING = '18:00';
 const WET_FROM = 60;
 
+export const isEvening = (slot: Pick<Slot, 'time'>): boolean => slot.time !== null && slot.time >= EVENING;
+
 /** The temperature to dress for: evenings are judged by the day's low. */
 export function slotTemperature(slot: Pick<Slot, 'time'>, weather: DayWeather | undefined): number | null {
   if (!weather) return null;
-  return slot.time !== null && slot.time >= EVENING ? weather.low : weather.high;
+  return isEvening(slot) ? weather.low : weather.high;
 }
 
 export function isWet(weather: DayWeather | undefined): boolean {
