@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
+import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import app from './package.json' with { type: 'json' };
 
@@ -23,9 +24,21 @@ const serviceWorker = VitePWA({
   },
 });
 
+/** Reanimated learns from this Babel plugin which values an animation watches. Without it nothing can be dragged. */
+const worklets: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: { id: /react-native-sortables[\\/].*\.js($|\?)/, code: /worklet|useAnimated|useDerivedValue/ },
+    async handler(code, filename) {
+      const plugins = ['@babel/plugin-syntax-jsx', ['react-native-worklets/plugin', { omitNativeOnlyData: true }]];
+      return (await transformAsync(code, { filename, plugins, configFile: false }))?.code;
+    },
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: 'web',
-  plugins: [react(), serviceWorker],
+  plugins: [react(), worklets, serviceWorker],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode === 'development'),
@@ -42,7 +55,7 @@ export default defineConfig(({ mode }) => ({
   worker: { format: 'es' },
   optimizeDeps: {
     exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
-    rolldownOptions: { resolve: { extensions }, moduleTypes },
+    rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [worklets] },
   },
   build: {
     outDir: resolve(process.env.WEB_DIR ?? 'dist/web'),

@@ -32,6 +32,19 @@ export const test = base.extend<{ pageErrors: string[] }, Shared>({
 
   baseURL: ({ server }, use) => use(server.url),
 
+  /** Like a person who heeds the browser's "Leave site?", a test leaves a page only once its changes are written. */
+  page: async ({ page }, use) => {
+    const mayLeave = () => dispatchEvent(new Event('beforeunload', { cancelable: true }));
+    for (const name of ['goto', 'reload'] as const) {
+      const leave = page[name].bind(page);
+      page[name] = async (...parameters) => {
+        await page.waitForFunction(mayLeave, null, { polling: 20 });
+        return leave(...parameters);
+      };
+    }
+    await use(page);
+  },
+
   /** Uncaught errors and requests that would leave the machine. A test that expects one removes it. */
   pageErrors: [
     async ({ context }, use) => {

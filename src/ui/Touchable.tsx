@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { pressOnSpace } from '../platform/spaceKey';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: () => unknown;
@@ -12,15 +11,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** Everything that can be tapped: it has a role, shows the press and works by keyboard. */
 export function Touchable({ onPress, label, role = 'button', style, disabled, ...rest }: TouchableProps): ReactElement {
-  const press = () => void onPress();
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={press}
+      onPress={() => void onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...(role !== 'button' && !disabled && pressOnSpace(press))}
       {...rest}
     />
   );

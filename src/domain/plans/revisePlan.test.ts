@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { aLook, aPiece, aPlan, stamp } from '../../../test/data/build';
 import { addDays } from '../dates';
@@ -70,9 +70,9 @@ describe('changing dates', () => {
     ]);
   });
 
-  test('any revision keeps slots in order within the dates, and accounts for every look', () => {
+  test('any revision keeps slots in order within the dates, and accounts for every look', async () => {
     const offset = fc.integer({ min: -6, max: 6 });
-    fc.assert(
+    await fc.assert(
       fc.property(offset, fc.nat(8), fc.constantFrom('trip', 'event'), (move, length, kind) => {
         const startDate = addDays(june.startDate, move);
         const { plan, lost } = revise(june, { kind, startDate, endDate: addDays(startDate, length) });

@@ -3,6 +3,7 @@ import { defineText } from '../defineText';
 export const planDetailText = defineText({
   en: {
     addLook: 'Add look',
+    noLook: 'No look',
     addMoment: 'Add a moment',
     planForMe: 'Plan for me',
     packingList: 'Packing list',
@@ -32,6 +33,7 @@ export const planDetailText = defineText({
   },
   de: {
     addLook: 'Look wählen',
+    noLook: 'Kein Look',
     addMoment: 'Moment hinzufügen',
     planForMe: 'Für mich planen',
     packingList: 'Packliste',
@@ -61,6 +63,7 @@ export const planDetailText = defineText({
   },
   fr: {
     addLook: 'Ajouter un look',
+    noLook: 'Pas de look',
     addMoment: 'Ajouter un moment',
     planForMe: 'Composer pour moi',
     packingList: 'Valise',
@@ -90,6 +93,7 @@ export const planDetailText = defineText({
   },
   it: {
     addLook: 'Aggiungi look',
+    noLook: 'Nessun look',
     addMoment: 'Aggiungi momento',
     planForMe: 'Pensaci tu',
     packingList: 'Valigia',

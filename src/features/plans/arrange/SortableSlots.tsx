@@ -52,7 +52,8 @@ export function SortableSlots({ plan, slots, scroller }: Props): ReactElement {
   function card({ item: slot, index }: { item: Slot; index: number }): ReactElement {
     const pieces = lookPieces(wardrobe, slot.lookId);
     const lookName =
-      wardrobe.looks.get(slot.lookId ?? '')?.name ?? (pieces.map(piece => piece.name).join(', ') || common.emptyLook);
+      wardrobe.looks.get(slot.lookId ?? '')?.name ??
+      (pieces.map(piece => piece.name).join(', ') || (slot.lookId ? common.emptyLook : text.noLook));
     const name = nameOf(plan, slot);
     return (
       <View style={[styles.card, { height, backgroundColor: colours.cloth }]}>
