@@ -1,2 +1,0 @@
-/** Phones turn keys into presses themselves. */
-export const pressOnSpace: (press: () => void) => object = () => ({});
