@@ -21,8 +21,8 @@ export const shareFiles: Sharing['shareFiles'] = files => {
 
 /** iOS asks by itself when the first picture is saved, and Android stopped asking with version 10. */
 async function mayAddPhotos(): Promise<boolean> {
-  if (Platform.OS !== 'android' || Platform.Version >= ANDROID_10) return true;
-  return (await PermissionsAndroid.request('android.permission.WRITE_EXTERNAL_STORAGE')) === 'granted';
+  const mustAsk = Platform.OS === 'android' && Platform.Version < ANDROID_10;
+  return !mustAsk || (await PermissionsAndroid.request('android.permission.WRITE_EXTERNAL_STORAGE')) === 'granted';
 }
 
 export const saveToPhotos: Sharing['saveToPhotos'] = async files => {

@@ -4,7 +4,7 @@ import { CARD_LAYOUTS, type CardLayout } from '../../domain/cards/cardPages';
 import { useText } from '../../i18n/locale';
 import { cardsText } from '../../i18n/texts/cards';
 import { Text } from '../../ui/Text';
-import { TAG_COLOURS, useColours } from '../../ui/theme';
+import { useColours } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { aspectOf, Card } from './Card';
 import type { CardContent } from './cardContent';
@@ -37,9 +37,7 @@ export function LayoutPicker({ content, value, onChange }: Props): ReactElement 
             style={styles.choice}
           >
             <View style={[styles.ring, { borderColor: isChosen ? colours.thread : 'transparent' }]}>
-              <View
-                style={[styles.picture, { borderColor: colours.line, backgroundColor: TAG_COLOURS[content.occasion] }]}
-              >
+              <View style={[styles.picture, { borderColor: colours.line }]}>
                 {miniature ? (
                   <Card content={miniature} layout={layout} height={HEIGHT} pixels={MINIATURE_PIXELS} />
                 ) : (

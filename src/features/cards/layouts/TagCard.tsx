@@ -13,10 +13,10 @@ const HEIGHT = 402;
 
 /** Where the looks lie on the tag, by their number. With three, the tally takes the fourth place. */
 const PLACES: Area[][] = [
-  [[22, 108, 264, 256]],
+  [[22, 108, 264, 253]],
   [
     [10, 106, 164, 178],
-    [142, 190, 156, 176],
+    [142, 184, 156, 176],
   ],
   [
     [14, 106, 138, 138],
