@@ -9,12 +9,16 @@ let running = null;
 /** Testing Library, bound to the app that is running. */
 export const app = () => running;
 
-const timers = new Set();
-for (const name of ['setTimeout', 'setInterval']) {
+const cancellations = [];
+for (const [name, cancel] of Object.entries({
+  setTimeout: clearTimeout,
+  setInterval: clearInterval,
+  setImmediate: clearImmediate,
+})) {
   const start = globalThis[name];
   globalThis[name] = (...args) => {
     const timer = start(...args);
-    timers.add(timer);
+    cancellations.push(() => cancel(timer));
     return timer;
   };
 }
@@ -23,8 +27,7 @@ for (const name of ['setTimeout', 'setInterval']) {
 export async function quit() {
   await running?.cleanup();
   running = null;
-  for (const timer of timers) clearTimeout(timer);
-  timers.clear();
+  for (const cancel of cancellations.splice(0)) cancel();
   for (const connection of device().connections.splice(0)) connection.close();
   delete globalThis.__OPSQLiteProxy;
 }
@@ -47,6 +50,7 @@ export async function launch() {
 
   running = require('@testing-library/react-native/pure');
   expect.extend(require('@testing-library/react-native/matchers'));
-  running.configure({ asyncUtilTimeout: Number(process.env.WAIT ?? 20_000) });
+  // With an empty cache, Babel has to compile a screen and its libraries during the first wait for it.
+  running.configure({ asyncUtilTimeout: 60_000 });
   await running.render(require('react').createElement(App));
 }

@@ -12,7 +12,7 @@ export const findText = text => app().screen.findByText(text);
 export const eventually = check => app().waitFor(check);
 
 export async function tap(name, role = 'button') {
-  await app().fireEvent.press(await find(role, name));
+  await app().fireEvent.press(await app().screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function type(label, text) {

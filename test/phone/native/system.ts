@@ -3,6 +3,10 @@ import { device } from '../device';
 
 export const emitter = { addListener() {}, removeListeners() {} };
 
+export const PlatformConstants = {
+  getConstants: () => ({ Version: 36, osVersion: '26.0', reactNativeVersion: { major: 0, minor: 89, patch: 1 } }),
+};
+
 export const RNLocalize = {
   getLocales: () => [
     { languageTag: device().locale, languageCode: device().locale.slice(0, 2), countryCode: device().locale.slice(3) },
@@ -41,4 +45,8 @@ export const ToastAndroid = {
 
 export const RNGetRandomValues = { getRandomBase64: length => randomBytes(length).toString('base64') };
 export const RNHapticFeedback = { trigger() {} };
-export const RNShare = { getConstants: () => ({}), open: async () => ({ success: true }) };
+export const RNShare = {
+  getConstants: () => ({}),
+  isBase64File: async () => false,
+  open: async () => ({ success: true }),
+};
