@@ -1,8 +1,23 @@
 import { expect, type Page } from '@playwright/test';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import sharp from 'sharp';
+import { tshirtOnFloor } from '../../test/photos/drawnPhotos';
+import { button } from './planSteps';
 
 export const pieceTile = button;
+
+export const expectPieces = (page: Page, count: number) =>
+  expect(page.getByRole('status').filter({ hasText: /^\d+ pieces?$/ })).toHaveText(new RegExp(`^${count} `));
+
+/** A T-shirt on a floor, for `pickWith`. */
+export async function photoFile(name: string, colour?: string) {
+  return {
+    name,
+    mimeType: 'image/jpeg',
+    buffer: await sharp(Buffer.from(tshirtOnFloor(colour)))
+      .jpeg()
+      .toBuffer(),
+  };
+}
 
 export async function openWardrobe(page: Page) {
   await page.getByRole('tab', { name: 'Wardrobe' }).click();

@@ -1,63 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import type { Piece } from '../../domain/model';
-import { columnsOf } from '../../ui/layout';
-import { PiecePicture } from '../../ui/PiecePicture';
-import { Text } from '../../ui/Text';
-import { LIGHT, RADIUS, Theme, useColours } from '../../ui/theme';
-import { Tick } from '../../ui/Tick';
-import { Touchable } from '../../ui/Touchable';
-import { useTextScale } from '../../platform/textScale';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { FlatList, Keyboard, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { columnsOf, useLayout } from '../../ui/layout';
+import { PieceTile, type Tiled, type TileProps } from './PieceTile';
 
 const GAP = 8;
-
-/** What a tile needs of a piece. */
-export type Tiled = Pick<Piece, 'id' | 'name' | 'type' | 'colour' | 'photo'>;
-
-interface TileProps<T> {
-  piece: T;
-  size: number;
-  /** Undefined where pieces are opened rather than chosen. */
-  selected: boolean | undefined;
-  note: string | undefined;
-  onPress: (piece: T) => unknown;
-  onLongPress?: (piece: T) => unknown;
-}
-
-function Tile<T extends Tiled>({ piece, size, selected, note, onPress, onLongPress }: TileProps<T>): ReactElement {
-  const colours = useColours();
-  return (
-    <Touchable
-      role={selected === undefined ? 'button' : 'checkbox'}
-      aria-checked={selected}
-      onPress={() => onPress(piece)}
-      onLongPress={onLongPress && (() => void onLongPress(piece))}
-      style={[styles.tile, { width: size }]}
-    >
-      <View style={[styles.picture, { height: size, backgroundColor: colours.garmentGround }]}>
-        <PiecePicture piece={piece} width={size} height={size} fill />
-        {selected && (
-          <View style={styles.chosen}>
-            <Theme value={LIGHT}>
-              <Tick on size={22} />
-            </Theme>
-          </View>
-        )}
-      </View>
-      <Text variant="small" size={13} font="medium" numberOfLines={1} style={styles.name}>
-        {piece.name}
-      </Text>
-      {note !== undefined && (
-        <Text variant="caption" tone="thread" numberOfLines={1} style={styles.note}>
-          {note || '\u00a0'}
-        </Text>
-      )}
-    </Touchable>
-  );
-}
-
-const PieceTile = memo(Tile) as typeof Tile;
 
 interface Props<T> extends Pick<TileProps<T>, 'onPress' | 'onLongPress'> {
   pieces: readonly T[];
@@ -74,7 +20,16 @@ interface Props<T> extends Pick<TileProps<T>, 'onPress' | 'onLongPress'> {
   empty?: ReactElement | null;
 }
 
-/** The wardrobe as tiles. Keep `onPress` stable, or every tile draws again with each change. */
+/** A hidden screen measures nothing, so its last height is kept. */
+function useHeight(estimate: number): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(estimate);
+  return [height, ({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(layout.height)];
+}
+
+/**
+ * The wardrobe as tiles. Keep `onPress` stable, or every tile draws again with each change.
+ * Rows and tiles are keyed by place: a filter redraws them where they are, and Tab goes through them in order.
+ */
 export function PieceGrid<T extends Tiled>({
   pieces,
   view,
@@ -87,51 +42,55 @@ export function PieceGrid<T extends Tiled>({
   onPress,
   onLongPress,
 }: Props<T>): ReactElement {
-  const largeText = useTextScale() >= 1.5;
+  const { largeText, height } = useLayout();
   const { count, size } = columnsOf(width, largeText ? 190 : width > 500 ? 140 : 110, GAP, largeText ? 2 : 3);
-  const list = useRef<FlashListRef<T>>(null);
+  const rows = useMemo(
+    () => Array.from({ length: Math.ceil(pieces.length / count) }, (_, row) => row),
+    [pieces.length, count],
+  );
+  const [headerHeight, measureHeader] = useHeight(0);
+  const [rowHeight, measureRow] = useHeight(size + 32);
+  const list = useRef<FlatList<number>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
-  return (
-    <FlashList
-      ref={list}
-      onScrollBeginDrag={Keyboard.dismiss}
-      data={pieces}
-      numColumns={count}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_ANCHOR}
-      contentContainerStyle={{ paddingHorizontal: side - GAP / 2, paddingBottom: 16 }}
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={empty}
-      keyExtractor={piece => piece.id}
-      renderItem={({ item }) => (
+
+  const tiles = (row: number) =>
+    pieces
+      .slice(row * count, (row + 1) * count)
+      .map((piece, column) => (
         <PieceTile
-          piece={item}
+          key={column}
+          piece={piece}
           size={size}
-          selected={selected?.has(item.id)}
-          note={noteOf?.(item)}
+          selected={selected?.has(piece.id)}
+          note={noteOf?.(piece)}
           onPress={onPress}
           onLongPress={onLongPress}
         />
+      ));
+
+  return (
+    <FlatList
+      ref={list}
+      data={rows}
+      keyExtractor={String}
+      // The first rows always stay mounted, so the very first can be measured for all.
+      renderItem={({ item: row }) => (
+        <View style={styles.row} onLayout={row === 0 ? measureRow : undefined}>
+          {tiles(row)}
+        </View>
       )}
+      getItemLayout={(_, index) => ({ index, length: rowHeight, offset: headerHeight + index * rowHeight })}
+      initialNumToRender={Math.ceil((height * 0.6) / rowHeight)}
+      windowSize={2}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={{ paddingHorizontal: side, paddingBottom: 16 }}
+      ListHeaderComponent={<View onLayout={measureHeader}>{header}</View>}
+      ListEmptyComponent={empty ?? undefined}
     />
   );
 }
 
-const NO_ANCHOR = { disabled: true };
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: GAP / 2 },
-  tile: { alignSelf: 'center', marginBottom: 10, borderRadius: RADIUS },
-  picture: { borderRadius: RADIUS, overflow: 'hidden' },
-  chosen: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'flex-end',
-    padding: 5,
-    borderRadius: RADIUS,
-    borderWidth: 2,
-    borderColor: LIGHT.thread,
-  },
-  name: { marginTop: 5, marginHorizontal: 2 },
-  note: { marginHorizontal: 2 },
-});
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: GAP, paddingBottom: 10 } });

@@ -1,0 +1,71 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Piece } from '../../domain/model';
+import { PiecePicture } from '../../ui/PiecePicture';
+import { Text } from '../../ui/Text';
+import { LIGHT, RADIUS, Theme, useColours } from '../../ui/theme';
+import { Tick } from '../../ui/Tick';
+import { Touchable } from '../../ui/Touchable';
+
+/** What a tile needs of a piece. */
+export type Tiled = Pick<Piece, 'id' | 'name' | 'type' | 'colour' | 'photo'>;
+
+export interface TileProps<T> {
+  piece: T;
+  size: number;
+  /** Undefined where pieces are opened rather than chosen. */
+  selected: boolean | undefined;
+  note: string | undefined;
+  onPress: (piece: T) => unknown;
+  onLongPress?: (piece: T) => unknown;
+}
+
+function Tile<T extends Tiled>({ piece, size, selected, note, onPress, onLongPress }: TileProps<T>): ReactElement {
+  const colours = useColours();
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      onPress={() => onPress(piece)}
+      onLongPress={onLongPress && (() => void onLongPress(piece))}
+      style={[styles.tile, { width: size }]}
+    >
+      <View style={[styles.picture, { height: size, backgroundColor: colours.garmentGround }]}>
+        <PiecePicture piece={piece} width={size} height={size} fill />
+        {selected && (
+          <View style={styles.chosen}>
+            <Theme value={LIGHT}>
+              <Tick on size={22} />
+            </Theme>
+          </View>
+        )}
+      </View>
+      <Text variant="small" size={13} font="medium" numberOfLines={1} style={styles.name}>
+        {piece.name}
+      </Text>
+      {note !== undefined && (
+        <Text variant="caption" tone="thread" numberOfLines={1} style={styles.note}>
+          {note || '\u00a0'}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export const PieceTile = memo(Tile) as typeof Tile;
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: RADIUS },
+  picture: { borderRadius: RADIUS, overflow: 'hidden' },
+  chosen: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    padding: 5,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: LIGHT.thread,
+  },
+  name: { marginTop: 5, marginHorizontal: 2 },
+  note: { marginHorizontal: 2 },
+});
