@@ -1,4 +1,5 @@
 import { changeBetween, EMPTY_LIBRARY } from '../domain/change';
+import { archiveFiles } from '../platform/archiveFiles';
 import { forgetCaptures } from '../platform/capturedFiles';
 import { photoFiles } from '../platform/photoFiles';
 import { listDocuments, writeDocument } from './documents';
@@ -19,4 +20,5 @@ export async function deleteAllData(): Promise<void> {
   queryClient.removeQueries({ queryKey: ['places'] });
   for (const file of await photoFiles.list()) await photoFiles.remove(file);
   await forgetCaptures();
+  await archiveFiles.forget();
 }

@@ -34,7 +34,7 @@ export interface Format extends Pick<Settings, 'unit' | 'weightUnit'> {
   time(time: string): string;
   /** The time of a moment on this device, with its date unless that is today. */
   moment(instant: string): string;
-  number(value: number, decimals?: number): string;
+  number: (value: number, decimals?: number) => string;
   percent(percent: number): string;
   /** "24°" in the chosen unit, or a dash when unknown. */
   temperature: (celsius: number | null) => string;

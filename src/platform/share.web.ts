@@ -17,7 +17,7 @@ async function openSheet(data: ShareData): Promise<'shared' | 'cancelled' | null
   }
 }
 
-async function download(files: readonly SharedFile[]): Promise<'downloaded'> {
+export async function download(files: readonly SharedFile[]): Promise<'downloaded'> {
   for (const [index, { uri, name }] of files.entries()) {
     if (index > 0) await new Promise(resolve => setTimeout(resolve, BETWEEN_DOWNLOADS_MS));
     Object.assign(document.createElement('a'), { href: uri, download: name }).click();

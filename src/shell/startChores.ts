@@ -1,3 +1,4 @@
+import { forgetOldRestore } from '../data/backup/restoreUndo';
 import { today } from '../data/clock';
 import { useImport } from '../data/importPhotos';
 import { currentLibrary } from '../data/library';
@@ -27,6 +28,7 @@ export function startChores(): () => void {
   startMonitoring();
   holdClosingWhile(() => useImport.getState().running);
   void preloadScreens();
+  void forgetOldRestore();
   void pruneWeather(currentLibrary().plans.values(), today());
   const stops = [
     watchEntitlement(),

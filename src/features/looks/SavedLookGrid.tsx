@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { usePieces, usePlans } from '../../data/library';
 import { piecesById } from '../../domain/looks/lookPieces';
 import { timesPlanned } from '../../domain/looks/saveLook';
@@ -62,17 +61,23 @@ export function SavedLookGrid({ looks, width, side, onPress }: Props): ReactElem
   }
 
   return (
-    <FlashList
+    <FlatList
+      key={count}
+      initialNumToRender={3}
+      maxToRenderPerBatch={1}
+      windowSize={3}
+      columnWrapperStyle={styles.row}
       data={sorted}
       numColumns={count}
       keyExtractor={look => look.id}
-      contentContainerStyle={{ paddingHorizontal: side - GAP / 2, paddingTop: 8, paddingBottom: 40 }}
+      contentContainerStyle={{ paddingHorizontal: side, paddingTop: 8, paddingBottom: 40 }}
       renderItem={({ item }) => tile(item)}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { alignSelf: 'center', marginBottom: 16, borderRadius: RADIUS },
+  row: { gap: GAP },
+  tile: { marginBottom: 16, borderRadius: RADIUS },
   name: { marginTop: 4 },
 });

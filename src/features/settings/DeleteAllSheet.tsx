@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { deleteAllData } from '../../data/deleteAllData';
 import { currentLibrary } from '../../data/library';
-import { useFormat, useText } from '../../i18n/locale';
-import { commonText } from '../../i18n/texts/common';
+import { libraryWords } from '../../i18n/libraryWords';
+import { useText } from '../../i18n/locale';
 import { settingsText } from '../../i18n/texts/settings';
 import { reportError } from '../../platform/monitoring';
 import { showToast } from '../../platform/toast';
@@ -14,10 +14,8 @@ import { BillingNotice } from '../shared/BillingNotice';
 
 export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactElement {
   const text = useText(settingsText);
-  const common = useText(commonText);
-  const format = useFormat();
   const navigation = useNavigation();
-  const [{ plans, pieces, looks }] = useState(currentLibrary);
+  const [library] = useState(currentLibrary);
   const [busy, setBusy] = useState(false);
 
   async function deleteAll() {
@@ -45,11 +43,7 @@ export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactEleme
   );
   return (
     <Sheet title={text.deleteTitle} onClose={onClose} footer={footer}>
-      <Text tone="muted">
-        {text.deleteMessage(
-          format.list([common.planCount(plans.size), common.pieces(pieces.size), common.looks(looks.size)]),
-        )}
-      </Text>
+      <Text tone="muted">{text.deleteMessage(libraryWords(library))}</Text>
       <BillingNotice />
     </Sheet>
   );

@@ -1,0 +1,213 @@
+import * as fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { backupBytes, inputOf } from '../../../test/data/archives';
+import { aLook, aPiece, aPlan } from '../../../test/data/build';
+import { sqliteControl } from '../../../test/data/sqlite';
+import { filesOfPhoto } from '../../domain/vision/photoFileNames';
+import { photoFiles } from '../../platform/photoFiles';
+import { database } from '../database/database';
+import { readLibrary } from '../database/readLibrary';
+import { listDocuments, writeDocument } from '../documents';
+import { commit, currentLibrary } from '../library';
+import { openData } from '../openData';
+import { sweepPhotos } from '../photos/sweepPhotos';
+import { currentSettings, saveSettings } from '../settings';
+import { BackupError } from './BackupError';
+import { openBackup } from './openBackup';
+import { restoreBackup } from './restoreBackup';
+import { restoreUndo } from './restoreUndo';
+
+const photo = (name, cutout = null) => ({ name, fingerprint: name, aspect: 0.75, cutout });
+const shirt = aPiece('shirt', { name: 'Hemd „weiß“ 👔', photo: photo('a', { shown: true, aspect: 1 }) });
+const jeans = aPiece('jeans', { photo: { ...photo('b'), crop: 'whole' } });
+const look = aLook([shirt, jeans], { name: 'Tram' });
+const plan = aPlan({}, [look]);
+const kit = {
+  id: 'kit',
+  name: 'Gym',
+  createdAt: plan.createdAt,
+  items: [{ text: 'Towel', preset: null, quantity: 2, perDay: false, grams: 300 }],
+};
+
+async function newDevice(put = {}) {
+  for (const name of await photoFiles.list()) await photoFiles.remove(name);
+  await openData();
+  for (const piece of put.pieces ?? []) {
+    for (const name of piece.photo ? filesOfPhoto(piece.photo) : [])
+      await photoFiles.write(name, strToU8(name.repeat(50)));
+  }
+  await commit(() => ({ put }));
+}
+
+async function contents() {
+  const files = await Promise.all(
+    (await photoFiles.list()).sort().map(async name => [name, strFromU8(await photoFiles.read(name))]),
+  );
+  return { library: await readLibrary(database()), files };
+}
+
+const restore = async (bytes, mode = 'merge', progress = {}) =>
+  restoreBackup(await openBackup(inputOf(bytes)), mode, progress);
+const rezip = (bytes, change) => zipSync(change(unzipSync(bytes)));
+const renamed = (files, rename) =>
+  Object.fromEntries(Object.entries(files).map(([name, bytes]) => [rename(name), bytes]));
+const edited = (bytes, edit) =>
+  rezip(bytes, files => ({
+    ...files,
+    'backup.json': strToU8(JSON.stringify(edit(JSON.parse(strFromU8(files['backup.json']))))),
+  }));
+
+let zip, original;
+beforeEach(async () => {
+  await newDevice({ pieces: [shirt, jeans], looks: [look], plans: [plan], kits: [kit] });
+  await saveSettings({ unit: 'F' });
+  await writeDocument('account', 'entitlement', { premium: true });
+  zip = await backupBytes();
+  original = await contents();
+});
+afterEach(() => {
+  sqliteControl.beforeStatement = null;
+  vi.restoreAllMocks();
+});
+
+test('a new device gets everything but Premium, and restoring again changes nothing', async () => {
+  await newDevice();
+  expect(await restore(zip)).toBe(true);
+  expect(await contents()).toEqual(original);
+  expect([currentSettings().unit, listDocuments('account')]).toEqual(['F', []]);
+  expect([await restore(zip, 'merge'), await restore(zip, 'replace')]).toEqual([false, false]);
+  expect(await contents()).toEqual(original);
+});
+
+test('merging brings back what was deleted, and keeps what is newer', async () => {
+  const hat = aPiece('hat');
+  await commit(() => ({
+    remove: { pieces: [jeans.id] },
+    put: { pieces: [hat], plans: [{ ...plan, title: 'Newer', updatedAt: '2027-02-01T00:00:00.000Z' }] },
+  }));
+  await sweepPhotos();
+  await restore(zip);
+  const { library, files } = await contents();
+  expect([library.pieces.size, library.looks.get(look.id), library.plans.get(plan.id).title]).toEqual([
+    3,
+    look,
+    'Newer',
+  ]);
+  expect(files).toEqual(original.files);
+});
+
+test('replacing can be undone, photos and all, after a sweep', async () => {
+  await newDevice({ pieces: [aPiece('hat', { photo: photo('c') })], plans: [aPlan({ title: 'Mine' })] });
+  const mine = await contents();
+  await restore(zip, 'replace');
+  expect((await contents()).library).toEqual(original.library);
+
+  const { inverse } = JSON.parse(JSON.stringify(restoreUndo()));
+  await commit(() => inverse);
+  await sweepPhotos();
+  expect(await contents()).toEqual(mine);
+});
+
+test('a photo that has gone missing does not stop the backup', async () => {
+  await photoFiles.remove('b.jpg');
+  const bytes = await backupBytes();
+  await newDevice();
+  await restore(bytes);
+  expect((await contents()).library).toEqual(original.library);
+});
+
+test.each([
+  [
+    'macOS',
+    files => ({
+      ...renamed(files, name => `Mein Backup/${name}`),
+      ...renamed(files, name => `__MACOSX/Mein Backup/${name.replace(/[^/]+$/, '._$&')}`),
+      'Mein Backup/.DS_Store': strToU8('x'),
+    }),
+  ],
+  [
+    'Windows',
+    files => ({
+      ...renamed(files, name => `backup\\${name.replace('/', '\\')}`),
+      'backup\\photos\\Thumbs.db': strToU8('x'),
+    }),
+  ],
+])('a backup zipped again by %s restores', async (_, change) => {
+  await newDevice();
+  await restore(rezip(zip, change));
+  expect(await contents()).toEqual(original);
+});
+
+describe('changes nothing', () => {
+  let before;
+  beforeEach(async () => {
+    await newDevice({ pieces: [aPiece('hat', { photo: photo('c') })] });
+    before = await contents();
+  });
+  afterEach(async () => {
+    sqliteControl.beforeStatement = null;
+    expect(await contents()).toEqual(before);
+    expect([currentLibrary(), restoreUndo()]).toEqual([before.library, null]);
+  });
+
+  const flipped = (bytes, at) => bytes.map((byte, index) => (index === at ? byte ^ 0xff : byte));
+  test.each([
+    ['truncated', 'cut off', () => zip.subarray(0, zip.length - 40)],
+    ['foreign', 'empty', () => new Uint8Array()],
+    ['foreign', 'no zip', () => strToU8('name,colour')],
+    ['foreign', 'another zip', () => zipSync({ 'backup.json': strToU8('{"notes":[]}') })],
+    ['newer', 'of a later format', () => edited(zip, json => ({ ...json, version: 2, pieces: 'changed' }))],
+    ['unsafe', 'climbing out', () => rezip(zip, files => ({ ...files, 'photos/../../x': strToU8('x') }))],
+    [
+      'tooLarge',
+      'with a huge photo',
+      () => rezip(zip, files => ({ ...files, 'photos/b.jpg': [new Uint8Array(20_000_001), { level: 0 }] })),
+    ],
+    ['damaged', 'lacking a photo', () => rezip(zip, ({ 'photos/b.jpg': _, ...rest }) => rest)],
+    ['damaged', 'with a changed byte', () => flipped(zip, Buffer.from(zip).indexOf('b.jpgb.jpg', 0) + 20)],
+    [
+      'damaged',
+      'with impossible dates',
+      () => edited(zip, json => ({ ...json, plans: [{ ...plan, endDate: '2099-01-01' }] })),
+    ],
+  ])('refused as %s: a file that is %s', async (problem, _, make) => {
+    await expect(restore(make(), 'replace')).rejects.toMatchObject({ problem });
+  });
+
+  test('any damage either leaves the contents whole or is refused with a cause', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.nat(zip.length - 1), async at => {
+        const read = openBackup(inputOf(flipped(zip, at))).then(async backup => {
+          await Promise.all([...backup.photos.values()].map(entry => entry.read()));
+          return backup.library;
+        });
+        const result = await read.catch(error => error);
+        if (!(result instanceof BackupError)) expect(result).toEqual(original.library);
+      }),
+      { seed: 3, numRuns: 400 },
+    );
+  });
+
+  test('when it is stopped', async () => {
+    const stop = new AbortController();
+    await expect(
+      restore(zip, 'replace', { signal: stop.signal, onProgress: () => stop.abort() }),
+    ).rejects.toMatchObject({ problem: 'stopped' });
+  });
+
+  test('when the disk fills up under the photos', async () => {
+    const write = photoFiles.write;
+    vi.spyOn(photoFiles, 'write').mockImplementation((name, bytes) =>
+      name === 'b.jpg' ? Promise.reject(new Error('ENOSPC')) : write(name, bytes),
+    );
+    await expect(restore(zip, 'replace')).rejects.toThrow('ENOSPC');
+  });
+
+  test('when the rows cannot be written', async () => {
+    sqliteControl.beforeStatement = sql => {
+      if (sql.includes('"slots"')) throw new Error('disk I/O error');
+    };
+    await expect(restore(zip, 'replace')).rejects.toThrow('disk I/O error');
+  });
+});

@@ -1,0 +1,60 @@
+import { strFromU8 } from 'fflate';
+import { applyChange, EMPTY_LIBRARY } from '../../domain/change';
+import type { Instant, Library } from '../../domain/model';
+import type { Settings } from '../../domain/settings';
+import type { Input } from '../../platform/Archives';
+import { BACKUP_LIMITS, BackupError } from './BackupError';
+import { envelope, FORMAT_VERSION, type Manifest, manifest, MANIFEST_NAME } from './manifest';
+import { zipDirectory, type ZipEntry } from './zipDirectory';
+
+export interface Backup {
+  createdAt: Instant;
+  settings: Settings;
+  library: Library;
+  /** By file name. */
+  photos: Map<string, ZipEntry>;
+}
+
+const leavesItsFolder = (name: string) => /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i.test(name);
+
+async function readManifest(entry: ZipEntry): Promise<Manifest> {
+  if (entry.size > BACKUP_LIMITS.manifestBytes) throw new BackupError('tooLarge');
+  const text = strFromU8(await entry.read());
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    throw new BackupError('damaged');
+  }
+  const { data: outer } = envelope.safeParse(json);
+  if (!outer) throw new BackupError('foreign');
+  if (outer.version > FORMAT_VERSION) throw new BackupError('newer');
+  const { data } = manifest.safeParse(json);
+  if (!data) throw new BackupError('damaged');
+  return data;
+}
+
+/** Reads and checks what a backup holds, without its photos' bytes and without changing anything. */
+export async function openBackup(input: Input): Promise<Backup> {
+  const entries = await zipDirectory(input);
+  if (entries.some(entry => leavesItsFolder(entry.name))) throw new BackupError('unsafe');
+  if (entries.reduce((sum, entry) => sum + entry.size, 0) > BACKUP_LIMITS.bytes) throw new BackupError('tooLarge');
+
+  // Zipping it again may have put it inside a folder.
+  const [root] = entries
+    .filter(({ name }) => `/${name}`.endsWith(`/${MANIFEST_NAME}`))
+    .sort((a, b) => a.name.length - b.name.length);
+  if (!root) throw new BackupError('foreign');
+  const { createdAt, settings, photoFiles, pieces, looks, plans, kits } = await readManifest(root);
+
+  const folder = `${root.name.slice(0, -MANIFEST_NAME.length)}photos/`;
+  const byName = new Map(entries.map(entry => [entry.name, entry]));
+  const photos = new Map<string, ZipEntry>();
+  for (const name of photoFiles) {
+    const entry = byName.get(folder + name);
+    if (!entry) throw new BackupError('damaged');
+    if (entry.size > BACKUP_LIMITS.photoBytes) throw new BackupError('tooLarge');
+    photos.set(name, entry);
+  }
+  return { createdAt, settings, photos, library: applyChange(EMPTY_LIBRARY, { put: { pieces, looks, plans, kits } }) };
+}

@@ -1,0 +1,66 @@
+import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import type { Library } from '../../domain/model';
+import { filesOfPhoto } from '../../domain/vision/photoFileNames';
+import type { Output } from '../../platform/Archives';
+import { photoFiles } from '../../platform/photoFiles';
+import { currentLibrary, whenWritten } from '../library';
+import { withoutSweeping } from '../photos/sweepPhotos';
+import { currentSettings } from '../settings';
+import { BACKUP_LIMITS, BackupError, type Progress, reportProgress } from './BackupError';
+import { FORMAT, FORMAT_VERSION, type Manifest, MANIFEST_NAME } from './manifest';
+import { readAhead } from './readAhead';
+
+export const photoFilesOf = (pieces: Library['pieces']): Set<string> =>
+  new Set([...pieces.values()].flatMap(piece => (piece.photo ? filesOfPhoto(piece.photo) : [])));
+
+/** Streams everything into a zip, a few files in memory at a time. */
+export function writeBackup(output: Pick<Output, 'append'>, progress: Progress = {}): Promise<void> {
+  return withoutSweeping(async () => {
+    await whenWritten();
+    const { pieces, looks, plans, kits } = currentLibrary();
+    const names = [...photoFilesOf(pieces)];
+    if (names.length >= BACKUP_LIMITS.files) throw new BackupError('tooLarge');
+
+    const chunks: Uint8Array[] = [];
+    const zip = new Zip((error, chunk) => {
+      if (error) throw error;
+      chunks.push(chunk);
+    });
+    let size = 0;
+    async function flush() {
+      const joined = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+      chunks.splice(0).reduce((offset, chunk) => (joined.set(chunk, offset), offset + chunk.length), 0);
+      if ((size += joined.length) > BACKUP_LIMITS.bytes) throw new BackupError('tooLarge');
+      await output.append(joined);
+    }
+    function add(entry: ZipPassThrough | ZipDeflate, bytes: Uint8Array) {
+      zip.add(entry);
+      entry.push(bytes, true);
+      return flush();
+    }
+
+    const included: string[] = [];
+    await readAhead(names, photoFiles.read, async (name, bytes, index) => {
+      reportProgress(progress, index, names.length);
+      if (!bytes) return;
+      // Pictures are compressed already.
+      await add(new ZipPassThrough(`photos/${name}`), bytes);
+      included.push(name);
+    });
+
+    const manifest: Manifest = {
+      format: FORMAT,
+      version: FORMAT_VERSION,
+      createdAt: new Date().toISOString(),
+      settings: currentSettings(),
+      pieces: [...pieces.values()],
+      looks: [...looks.values()],
+      plans: [...plans.values()],
+      kits: [...kits.values()],
+      photoFiles: included,
+    };
+    await add(new ZipDeflate(MANIFEST_NAME, { level: 1 }), strToU8(JSON.stringify(manifest)));
+    zip.end();
+    await flush();
+  });
+}

@@ -1,0 +1,118 @@
+import { strToU8 } from 'fflate';
+import { ArchiveRestore, Download, Share, Sheet as Spreadsheet, TriangleAlert, Undo2 } from 'lucide-react-native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { type Backup, openBackup } from '../../data/backup/openBackup';
+import { restoreBackup } from '../../data/backup/restoreBackup';
+import { keepRestoreUndo, type RestoreUndo, useRestoreUndo } from '../../data/backup/restoreUndo';
+import { writeBackup } from '../../data/backup/writeBackup';
+import { today } from '../../data/clock';
+import { useLibrary } from '../../data/library';
+import type { RestoreMode } from '../../domain/backup/restoreChange';
+import { libraryWords } from '../../i18n/libraryWords';
+import { currentText, useFormat, useText } from '../../i18n/locale';
+import { backupText } from '../../i18n/texts/backup';
+import { settingsText } from '../../i18n/texts/settings';
+import { archiveFiles } from '../../platform/archiveFiles';
+import { shareFiles } from '../../platform/share';
+import { showToast } from '../../platform/toast';
+import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
+import { box } from '../../ui/layout';
+import { NavBar } from '../../ui/NavBar';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
+import { Body, Screen } from '../../ui/Screen';
+import { Stitches } from '../../ui/Stitches';
+import { Text } from '../../ui/Text';
+import { Title } from '../../ui/Title';
+import type { ScreenProps } from '../routes';
+import { saveChange } from '../shared/saveChange';
+import { RestoreSheet } from './RestoreSheet';
+import { useBackupJob } from './useBackupJob';
+import { wardrobeCsv } from './wardrobeCsv';
+
+export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
+  const text = useText(backupText);
+  const { backup: title } = useText(settingsText);
+  const format = useFormat();
+  const library = useLibrary(all => all);
+  const undo = useRestoreUndo();
+  const { running, problem, run, stop } = useBackupJob();
+  const [opened, setOpened] = useState<Backup | null>(null);
+
+  const backUp = (way: 'save' | 'share') =>
+    run(text.saving, async progress => {
+      const output = await archiveFiles.createOutput(`trip-outfit-planner-${today()}.zip`, 'application/zip');
+      await writeBackup(output, progress);
+      const file = await output.finish();
+      if (way === 'share') await shareFiles([file]);
+      else if ((await archiveFiles.save(file)) === 'saved') showToast(text.saved, 'done');
+    });
+
+  const exportCsv = () =>
+    run(null, async () => {
+      const output = await archiveFiles.createOutput(`wardrobe-${today()}.csv`, 'text/csv');
+      await output.append(strToU8(wardrobeCsv(library.pieces.values())));
+      if ((await archiveFiles.save(await output.finish())) === 'saved') showToast(text.csvSaved, 'done');
+    });
+
+  const pick = () =>
+    run(null, async () => {
+      const input = await archiveFiles.pick();
+      if (input !== 'cancelled') setOpened(await openBackup(input));
+    });
+
+  const restore = (backup: Backup, mode: RestoreMode) =>
+    run(text.restoring, async progress => {
+      setOpened(null);
+      const changed = await restoreBackup(backup, mode, progress);
+      // The backup may have brought its own language.
+      showToast(currentText(backupText)[changed ? 'restored' : 'unchanged'], 'done');
+    });
+
+  async function takeBack({ inverse }: RestoreUndo) {
+    if (!(await confirm({ title: text.undoTitle, message: text.undoMessage, action: text.undo, destructive: true })))
+      return;
+    if (await saveChange(() => inverse, { undo: text.undone })) await keepRestoreUndo(null);
+  }
+
+  return (
+    <Screen>
+      <NavBar leave="back" title={title} onLeave={() => navigation.goBack()} />
+      <Body>
+        <View style={box.stack}>
+          <Title variant="title">{libraryWords(library)}</Title>
+          <Text tone="muted">{text.intro}</Text>
+        </View>
+        {problem && <Notice warning icon={TriangleAlert} text={`${text.problem[problem]} ${text.refused}.`} />}
+        {running ? (
+          <View style={box.stack}>
+            <Text font="semibold">{running.title}</Text>
+            <Stitches done={running.percent} total={100} label={running.title} />
+            <Button kind="outline" title={text.stop} onPress={stop} />
+          </View>
+        ) : (
+          <>
+            <View style={box.stack}>
+              <Button icon={Download} title={text.save} onPress={() => backUp('save')} />
+              {archiveFiles.canShare && (
+                <Button kind="outline" icon={Share} title={text.share} onPress={() => backUp('share')} />
+              )}
+            </View>
+            <View>
+              <Row icon={ArchiveRestore} title={text.restore} detail={text.restoreHint} onPress={pick} />
+              {undo && (
+                <Row icon={Undo2} title={text.undo} detail={format.moment(undo.at)} onPress={() => takeBack(undo)} />
+              )}
+              <Row icon={Spreadsheet} title={text.csv} detail={text.csvHint} onPress={exportCsv} />
+            </View>
+          </>
+        )}
+      </Body>
+      {opened && (
+        <RestoreSheet backup={opened} onRestore={mode => restore(opened, mode)} onClose={() => setOpened(null)} />
+      )}
+    </Screen>
+  );
+}
