@@ -7,7 +7,6 @@ import {
   packingMenu,
   packItem,
   reach,
-  reloadWhenStored,
   setBag,
   setWashDays,
   tick,
@@ -56,7 +55,7 @@ test('Check 5: check-off and regenerate', async ({ page }) => {
 
   await button(page, 'Regenerate').click();
   await expectPacked(page, 2, 7);
-  await reloadWhenStored(page);
+  await page.reload();
   await expectPacked(page, 2, 7);
   await expect(page.getByRole('checkbox', { checked: true })).toContainText(['White tee', 'Light jeans']);
   await expect(packItem(page, 'Wrap dress')).not.toBeChecked();
@@ -74,7 +73,7 @@ test('five ticks amid a double tap on Regenerate are all kept, and nothing is li
     [rows[0], regenerate, rows[1], rows[2], regenerate, rows[3], rows[4]],
   );
   await expectPacked(page, 5, 12);
-  await reloadWhenStored(page);
+  await page.reload();
   await expectPacked(page, 5, 12);
 });
 

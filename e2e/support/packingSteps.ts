@@ -69,9 +69,3 @@ export async function setWashDays(page, ...days) {
       .click();
   await button(page, 'Done').click();
 }
-
-/** The app objects to being closed while a change is unwritten, which a test's reload would overrule. */
-export async function reloadWhenStored(page) {
-  await page.waitForFunction(() => dispatchEvent(new Event('beforeunload', { cancelable: true })));
-  await page.reload();
-}

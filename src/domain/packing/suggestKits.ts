@@ -1,13 +1,15 @@
-import { planPieces } from '../looks/lookPieces';
 import { HOT_FROM } from '../looks/hints';
 import type { Library, Plan } from '../model';
+import type { GarmentType } from '../wardrobe/garments';
 import { isWet, type WeatherByDate } from '../weather/dayWeather';
 import { extrasOf } from './editList';
 import { type BuiltInKit, kitItems } from './kits';
+import { pieceUses } from './pieceUses';
 import { type PresetNames, thingFinder } from './things';
 
 const COLD_DAY_BELOW = 10;
 const FROST = 0;
+const SWIMWEAR: (GarmentType | undefined)[] = ['swimsuit', 'swimShorts'];
 
 /** The kits that this plan's occasion and weather call for, the most particular first, less those already answered. */
 export function suggestKits(
@@ -19,7 +21,7 @@ export function suggestKits(
   const days = [...weather.values()];
   const overnight = plan.endDate > plan.startDate;
   const isHoliday = plan.occasion === 'vacation' || plan.occasion === 'getaway';
-  const swims = planPieces(wardrobe, plan).some(({ type }) => type === 'swimsuit' || type === 'swimShorts');
+  const swims = [...pieceUses(wardrobe, plan).keys()].some(id => SWIMWEAR.includes(wardrobe.pieces.get(id)?.type));
   const wanted: Record<BuiltInKit, boolean> = {
     daily: overnight,
     rain: days.some(isWet),

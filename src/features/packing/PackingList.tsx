@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, type Ref, useCallback, useEffect, useImperativeHandle, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { PackItem } from '../../domain/model';
 import { toggleItem } from '../../domain/packing/editList';
 import type { BuiltInKit } from '../../domain/packing/kits';
@@ -45,26 +44,36 @@ const Heading = memo(function Heading({ title, count }: { title: string; count?:
 });
 
 const keyOf = (row: ListRow) => row.key;
-const kindOf = (row: ListRow) => row.kind;
+
 const UNDO_BAR_ROOM = 72;
-const NO_ANCHOR = { disabled: true };
+const AROUND_THE_LIST = 230;
+const ROW_HEIGHT = 60;
+
+function scrollTo(list: FlatList<ListRow> | null, index: number): void {
+  if (index < (list?.props.data?.length ?? 0)) list?.scrollToIndex({ index, viewPosition: 0.6 });
+}
 
 export function PackingList({ planId, rows, editing, header, onEdit, onOpenKit, ref }: Props): ReactElement {
-  const { side } = useLayout();
-  const list = useRef<FlashListRef<ListRow>>(null);
+  const { side, height } = useLayout();
+  const list = useRef<FlatList<ListRow>>(null);
   const follows = useRef(false);
   useImperativeHandle(ref, () => ({
     followExtras: () => void (follows.current = true),
     toTop: () => list.current?.scrollToOffset({ offset: 0, animated: true }),
   }));
 
-  const lastItem = rows.map(kindOf).lastIndexOf('item');
+  const lastItem = rows.map(row => row.kind).lastIndexOf('item');
   const lastKey = rows[lastItem]?.key;
   useEffect(() => {
-    if (follows.current && lastKey)
-      void list.current?.scrollToIndex({ index: lastItem, viewPosition: 0.6, animated: true });
+    if (follows.current && lastKey) scrollTo(list.current, lastItem);
     follows.current = false;
   }, [lastItem, lastKey]);
+
+  /** A row that was never drawn has no known place: this moves towards it and tries again. */
+  function approach({ index, averageItemLength }: { index: number; averageItemLength: number }) {
+    list.current?.scrollToOffset({ offset: index * averageItemLength - height / 2, animated: false });
+    setTimeout(() => scrollTo(list.current, index), 100);
+  }
 
   const toggle = useCallback(
     (item: PackItem) => {
@@ -85,16 +94,19 @@ export function PackingList({ planId, rows, editing, header, onEdit, onOpenKit, 
   );
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       testID="packing-list"
       data={rows}
       keyExtractor={keyOf}
-      getItemType={kindOf}
+      initialNumToRender={Math.ceil((height - AROUND_THE_LIST) / ROW_HEIGHT)}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      onScrollToIndexFailed={approach}
       renderItem={renderRow}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={NO_ANCHOR}
+
       contentContainerStyle={{ paddingHorizontal: side, paddingBottom: UNDO_BAR_ROOM }}
       ListHeaderComponent={header}
     />

@@ -2,12 +2,13 @@ import { RefreshCw } from 'lucide-react-native';
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../data/clock';
-import { currentLibrary, useLooks, usePieces, usePlan } from '../../data/library';
+import { useLibrary, useLooks, usePieces, usePlan } from '../../data/library';
 import { usePlanWeather } from '../../data/weather/usePlanWeather';
 import type { PackItem, Plan } from '../../domain/model';
 import { bagWeight } from '../../domain/packing/bagWeight';
 import type { BuiltInKit } from '../../domain/packing/kits';
 import { packingProgress } from '../../domain/packing/packingProgress';
+import { pieceUses } from '../../domain/packing/pieceUses';
 import { regenerate } from '../../domain/packing/regenerate';
 import { suggestKits } from '../../domain/packing/suggestKits';
 import { editPlan } from '../../domain/plans/editPlan';
@@ -132,13 +133,19 @@ function Packing({ plan, route, navigation }: ScreenProps<'Packing'> & { plan: P
   );
 }
 
-export function PackingScreen(props: ScreenProps<'Packing'>): ReactElement {
+export function PackingScreen(props: ScreenProps<'Packing'>): ReactElement | null {
   const { planId } = props.route.params;
   const plan = usePlan(planId);
+  const isToBuild = useLibrary(library => plan?.listBuilt === false && pieceUses(library, plan).size > 0);
+  const [buildFailed, setBuildFailed] = useState(false);
+  const builds = isToBuild && !buildFailed;
+  // Built before the first paint, so the screen is drawn once.
   useLayoutEffect(() => {
-    if (currentLibrary().plans.get(planId)?.listBuilt === false) void saveChange(editPlan(planId, regenerate));
-  }, [planId]);
-  return plan ? <Packing key={planId} plan={plan} {...props} /> : <Gone />;
+    if (builds) void saveChange(editPlan(planId, regenerate)).then(saved => setBuildFailed(!saved));
+  }, [builds, planId]);
+
+  if (!plan) return <Gone />;
+  return builds ? null : <Packing key={planId} plan={plan} {...props} />;
 }
 
 const styles = StyleSheet.create({ notice: { paddingVertical: 6 } });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+
 import { Feather } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { lookPieces } from '../../../domain/looks/lookPieces';
 import type { PackItem, Plan } from '../../../domain/model';
 import { bagItems, bagWeight, itemGrams } from '../../../domain/packing/bagWeight';
@@ -14,17 +14,15 @@ import { commonText } from '../../../i18n/texts/common';
 import { packingText } from '../../../i18n/texts/packing';
 import { Button } from '../../../ui/Button';
 import { box, useLayout } from '../../../ui/layout';
-import { Row } from '../../../ui/Row';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { GUTTER } from '../../../ui/theme';
-import { Tick } from '../../../ui/Tick';
 import { Title } from '../../../ui/Title';
 import { saveChange } from '../../shared/saveChange';
 import { WeightField } from '../../shared/WeightField';
 import { marginWords } from '../BagLine';
-import { ItemPicture } from '../ItemPicture';
 import type { SheetProps } from './SheetProps';
+import { WornRow } from './WornRow';
 
 const MAX_GRAMS = 100_000;
 
@@ -47,7 +45,7 @@ export function BagSheet({ plan, wardrobe, onShow }: SheetProps): ReactElement {
   const firstLook = lookPieces(wardrobe, plan.slots[0]?.lookId ?? null).map(piece => piece.id);
 
   const close = () => onShow(null);
-  const wear = (pieceIds: string[], worn: boolean) => saveChange(editPlan(plan.id, setWorn(pieceIds, worn)));
+  const wearFirstLook = () => saveChange(editPlan(plan.id, setWorn(firstLook, true)));
   const set = (changed: Partial<Plan>) => saveChange(editPlan(plan.id, stored => ({ ...stored, ...changed })));
   function lighten() {
     close();
@@ -85,7 +83,7 @@ export function BagSheet({ plan, wardrobe, onShow }: SheetProps): ReactElement {
             {text.wornHint}
           </Text>
           {firstLook.length > 0 && (
-            <Button kind="link" title={text.wearFirstLook} onPress={() => wear(firstLook, true)} style={styles.link} />
+            <Button kind="link" title={text.wearFirstLook} onPress={wearFirstLook} style={styles.link} />
           )}
         </View>
       )}
@@ -94,18 +92,7 @@ export function BagSheet({ plan, wardrobe, onShow }: SheetProps): ReactElement {
 
   function row({ item }: { item: PackItem }) {
     const piece = wardrobe.pieces.get(item.pieceId ?? '');
-    if (!piece) return null;
-    return (
-      <Row
-        role="checkbox"
-        aria-checked={item.worn}
-        title={piece.name}
-        detail={format.weight(piece.grams)}
-        start={<ItemPicture piece={piece} />}
-        end={<Tick on={item.worn} />}
-        onPress={() => wear([piece.id], !item.worn)}
-      />
-    );
+    return piece ? <WornRow planId={plan.id} piece={piece} worn={item.worn} /> : null;
   }
 
   const footer =
@@ -124,13 +111,15 @@ export function BagSheet({ plan, wardrobe, onShow }: SheetProps): ReactElement {
           </Text>
         )}
       </View>
-      <FlashList
+      <FlatList
         data={wearable}
         keyExtractor={item => item.pieceId ?? item.id}
         renderItem={row}
         ListHeaderComponent={header}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={3}
         contentContainerStyle={styles.list}
       />
     </Sheet>

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
 import type { KitItem } from '../../../domain/model';
 import { extrasOf } from '../../../domain/packing/editList';
 import { quantityOf } from '../../../domain/packing/packItem';
@@ -16,7 +16,7 @@ import { Row } from '../../../ui/Row';
 import { Sheet } from '../../../ui/Sheet';
 import { GUTTER } from '../../../ui/theme';
 import { Tick } from '../../../ui/Tick';
-import { View } from 'react-native';
+
 import { addToList } from '../addToList';
 import type { SheetProps } from './SheetProps';
 import { useKits } from './useKits';
@@ -75,7 +75,7 @@ export function KitSheet({ kitKey, plan, onShow }: SheetProps & { kitKey: string
   return (
     <Sheet tall={isLong} title={kit.name} onClose={() => onShow(null)} footer={footer}>
       {isLong ? (
-        <FlashList
+        <FlatList
           data={kit.items}
           renderItem={({ item, index }) => row(item, index)}
           contentContainerStyle={{ paddingHorizontal: GUTTER }}

@@ -1,12 +1,13 @@
 import { Plus } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { extrasOf } from '../../../domain/packing/editList';
 import { thingFinder } from '../../../domain/packing/things';
 import { useText } from '../../../i18n/locale';
 import { kitsText } from '../../../i18n/texts/kits';
 import { packingText } from '../../../i18n/texts/packing';
 import { presetNames } from '../../../i18n/texts/presets';
-import { View } from 'react-native';
+
 import { Row } from '../../../ui/Row';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
