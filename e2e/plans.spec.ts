@@ -18,16 +18,21 @@ const tileNames = async page =>
   (await tiles(page).evaluateAll(all => all.map(tile => tile.ariaLabel))).map(label => label.split(':')[0]);
 
 async function drag(page, from, to) {
-  const [start, end] = [
-    await page.getByLabel(`Drag ${from}`).boundingBox(),
-    await page.getByLabel(`Drag ${to}`).boundingBox(),
-  ];
-  await page.mouse.move(start.x + 20, start.y + 30);
-  await page.mouse.down();
-  // The card lifts before it follows the pointer.
-  await page.waitForTimeout(400);
-  await page.mouse.move(end.x + 20, end.y + 30 + Math.sign(end.y - start.y) * 20, { steps: 15 });
-  await page.waitForTimeout(200);
+  const [handle, target] = [page.getByLabel(`Drag ${from}`), await page.getByLabel(`Drag ${to}`).boundingBox()];
+  const resting = await handle.boundingBox();
+  // The list takes a grip only once it has measured itself. A lifted card grows.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.move(resting.x + 20, resting.y + 30);
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await handle.boundingBox()).height, { timeout: 1000 })
+      .toBeGreaterThan(resting.height + 1);
+  }).toPass();
+  await page.mouse.move(target.x + 20, target.y + 30, { steps: 15 });
+  await expect
+    .poll(async () => Math.abs((await page.getByLabel(`Drag ${to}`).boundingBox()).y - target.y))
+    .toBeGreaterThan(40);
   await page.mouse.up();
 }
 

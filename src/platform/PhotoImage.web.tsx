@@ -33,7 +33,7 @@ export function PhotoImage({
 
   const filter = shadow && `drop-shadow(0 ${shadow.offsetY}px ${shadow.blur}px ${shadow.colour})`;
   return (
-    <View style={style}>
+    <View style={style} aria-busy={!address}>
       {address && (
         <img
           key={address}

@@ -17,7 +17,7 @@ import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { box, useLayout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { RADIUS, useColours } from '../../../ui/theme';
+import { RADIUS, TARGET, useColours } from '../../../ui/theme';
 import { Title } from '../../../ui/Title';
 import { saveChange } from '../../shared/saveChange';
 
@@ -60,9 +60,11 @@ export function SortableSlots({ plan, slots, scroller }: Props): ReactElement {
         <Sortable.Handle>
           <View accessible role="img" aria-label={text.drag(name)} style={[styles.handle, { height }]}>
             <Icon of={GripVertical} size={18} tone="muted" />
-            <View style={[styles.thumb, { backgroundColor: colours.garmentGround }]}>
-              {pieces.length > 0 && <FlatLay pieces={pieces} width={56} height={56} />}
-            </View>
+            {pieces.length > 0 && (
+              <View style={[styles.thumb, { backgroundColor: colours.garmentGround }]}>
+                <FlatLay pieces={pieces} width={56} height={56} />
+              </View>
+            )}
           </View>
         </Sortable.Handle>
         <Text
@@ -133,6 +135,6 @@ const styles = StyleSheet.create({
   dates: { gap: GAP },
   date: { justifyContent: 'center' },
   card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS },
-  handle: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 6, paddingRight: 8 },
+  handle: { minWidth: TARGET, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 6, paddingRight: 8 },
   thumb: { width: 56, height: 56, borderRadius: 10 },
 });
