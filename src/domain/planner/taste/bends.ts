@@ -1,0 +1,21 @@
+/**
+ * The rules that may bend, in the order in which they do. Matters of taste cost a few hundred, on the scale where a
+ * packed piece costs a thousand, so even the first bend outweighs them all.
+ */
+export const BEND_COSTS = {
+  repeat: 12_000,
+  overworn: 16_000,
+  mismatch: 150_000,
+  weather: 250_000,
+  rainShoes: 250_000,
+  dressCode: 350_000,
+  noLayer: 650_000,
+  noShoes: 650_000,
+} as const;
+
+export type Bend = keyof typeof BEND_COSTS;
+
+export const isBent = (cost: number): boolean => cost >= BEND_COSTS.repeat;
+
+/** The same top or dress two days running bends no rule, but is worth a few more pieces to avoid. */
+export const SAME_TOP_COST = 3500;

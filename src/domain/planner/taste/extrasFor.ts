@@ -1,0 +1,33 @@
+import type { Piece } from '../../model';
+import type { GarmentType } from '../../wardrobe/garments';
+import { isCold, isFestive, isTailored, type Setting } from './settingOf';
+
+/** A kind of accessory or bag that would help a look. */
+export interface Extra {
+  /** The best first. */
+  types: GarmentType[];
+  /** Worth packing even in the lightest bag. */
+  needed: boolean;
+}
+
+/** What would finish a look, the most useful first. */
+export function extrasFor(setting: Setting, look: readonly Piece[]): Extra[] {
+  const { air, dressCode } = setting;
+  const has = (type: GarmentType) => look.some(piece => piece.type === type);
+  const inSuit = has('shirt') && has('blazer') && !has('skirt') && !has('heels') && !has('flats');
+  const inSun = (air === 'hot' || air === 'warm') && !setting.wet && !setting.evening;
+  const isEasy = dressCode === 'relaxed' || dressCode === 'casual';
+  const inDress = look.some(piece => piece.category === 'dress');
+  const wanted: [when: boolean, types: GarmentType[], needed?: boolean][] = [
+    [inSuit && isTailored(setting), ['tie'], isFestive(setting)],
+    [isFestive(setting) && !inSuit, ['clutch', 'handbag']],
+    [isFestive(setting) && inDress, ['jewellery']],
+    [air === 'frost' && !isTailored(setting), ['beanie'], true],
+    [isCold(air) && !(isFestive(setting) && air === 'cold'), ['scarf'], air === 'frost'],
+    [air === 'frost', ['gloves'], true],
+    [inSun && isEasy && air === 'hot', inDress || has('skirt') ? ['hat'] : ['hat', 'cap'], true],
+    [inSun && !isTailored(setting), ['sunglasses']],
+    [!isEasy && !isFestive(setting), ['handbag']],
+  ];
+  return wanted.flatMap(([when, types, needed = false]) => (when ? { types, needed } : []));
+}

@@ -1,0 +1,50 @@
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { usePieces } from '../../data/library';
+import type { Piece, Pin, Plan } from '../../domain/model';
+import { togglePin } from '../../domain/planner/togglePin';
+import { pinned } from '../../domain/planner/Trip';
+import { editPlan } from '../../domain/plans/editPlan';
+import { CATEGORIES } from '../../domain/wardrobe/garments';
+import { useText } from '../../i18n/locale';
+import { commonText } from '../../i18n/texts/common';
+import { plannerText } from '../../i18n/texts/planner';
+import { Button } from '../../ui/Button';
+import { Sheet, useSheetWidth } from '../../ui/Sheet';
+import { GUTTER } from '../../ui/theme';
+import { PieceGrid } from '../shared/PieceGrid';
+import { saveChange } from '../shared/saveChange';
+
+interface Props {
+  plan: Plan;
+  rule: Pin['rule'];
+  /** What the proposal packs. */
+  proposed: readonly Piece[];
+  onClose: () => void;
+}
+
+/** Ticks the pieces that must come along, or must stay at home. */
+export function PinSheet({ plan, rule, proposed, onClose }: Props): ReactElement {
+  const text = useText(plannerText);
+  const common = useText(commonText);
+  const wardrobe = usePieces();
+  const selected = useMemo(() => new Set(pinned(plan, rule)), [plan, rule]);
+  // Ordered once, so that a tile stays put when it is ticked.
+  const [pieces] = useState(() => {
+    const all = [...wardrobe.values()];
+    const byCategory = CATEGORIES.flatMap(category => all.filter(piece => piece.category === category));
+    return [
+      ...new Set([
+        ...all.filter(piece => selected.has(piece.id)),
+        ...(rule === 'leave' ? proposed : []),
+        ...byCategory,
+      ]),
+    ];
+  });
+  const planId = plan.id;
+  const toggle = useCallback((piece: Piece) => saveChange(editPlan(planId, togglePin(piece.id, rule))), [planId, rule]);
+  return (
+    <Sheet tall title={text[rule]} onClose={onClose} footer={<Button title={common.done} onPress={onClose} />}>
+      <PieceGrid pieces={pieces} width={useSheetWidth()} side={GUTTER} selected={selected} onPress={toggle} />
+    </Sheet>
+  );
+}

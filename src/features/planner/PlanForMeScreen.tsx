@@ -1,0 +1,145 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { Shuffle } from 'lucide-react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { usePlan } from '../../data/library';
+import type { Pin, Plan } from '../../domain/model';
+import { acceptLooks } from '../../domain/planner/acceptLooks';
+import { wearing } from '../../domain/planner/Trip';
+import { useText } from '../../i18n/locale';
+import { slotNameText } from '../../i18n/texts/occasions';
+import { planDetailText } from '../../i18n/texts/planDetail';
+import { plannerText } from '../../i18n/texts/planner';
+import { Button } from '../../ui/Button';
+import { columnsOf, useLayout } from '../../ui/layout';
+import { NavBar } from '../../ui/NavBar';
+import { BottomBar, Screen } from '../../ui/Screen';
+import type { ScreenProps } from '../routes';
+import { Gone } from '../shared/Gone';
+import { saveChange } from '../shared/saveChange';
+import { useOnce } from '../shared/useOnce';
+import { WeatherCredit } from '../shared/WeatherCredit';
+import { NothingToPlan } from './NothingToPlan';
+import { PinSheet } from './PinSheet';
+import { ProposalHeader } from './ProposalHeader';
+import { ProposedTile } from './ProposedTile';
+import { SwapSheet } from './SwapSheet';
+import { useProposal } from './useProposal';
+import { useTrip } from './useTrip';
+
+const GAP = 12;
+
+function PlanForMe({ plan }: { plan: Plan }): ReactElement {
+  const text = useText(plannerText);
+  const title = useText(planDetailText).planForMe;
+  const nameOf = useText(slotNameText);
+  const navigation = useNavigation();
+  const { width, side, height, largeText } = useLayout('wide');
+  const { count, size } = columnsOf(width, largeText ? 320 : 200, GAP, largeText ? 1 : 2);
+  const { trip, weather } = useTrip(plan);
+  const [accepting, setAccepting] = useState(false);
+  const [pinRule, setPinRule] = useState<Pin['rule'] | null>(null);
+  const [openSlotId, setOpenSlotId] = useState<string | null>(null);
+  const state = useProposal(trip, !useIsFocused() || accepting || pinRule !== null);
+  const { shown } = state;
+  const dressedTrip = useMemo(() => shown && wearing(shown.trip, shown.looks), [shown]);
+  const looks = shown?.proposal.looks ?? [];
+  const openLook = looks.find(look => look.outing.slot.id === openSlotId);
+  const once = useOnce();
+
+  const accept = () =>
+    once(async () => {
+      if (!shown) return false;
+      setAccepting(true);
+      const saved = await saveChange(acceptLooks(plan.id, shown.looks), { undo: text.accepted });
+      if (saved) navigation.goBack();
+      else setAccepting(false);
+      return saved;
+    });
+
+  const bar = <NavBar title={title} leave="close" measure="wide" onLeave={() => navigation.goBack()} />;
+  const isDressed = !accepting && trip.outings.every(outing => outing.pieces.length > 0);
+  if (isDressed || trip.wardrobe.pieces.size === 0) {
+    return (
+      <Screen>
+        {bar}
+        <NothingToPlan because={isDressed ? 'allDressed' : 'noClothes'} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      {bar}
+      <FlatList
+        key={count}
+        data={looks}
+        extraData={state.locked}
+        numColumns={count}
+        initialNumToRender={Math.ceil((height - 320) / (size + 60))}
+        maxToRenderPerBatch={1}
+        windowSize={2}
+        keyExtractor={look => look.outing.slot.id}
+        columnWrapperStyle={count > 1 && { gap: GAP, paddingHorizontal: side }}
+        ListHeaderComponent={<ProposalHeader plan={plan} state={state} onPins={setPinRule} />}
+        ListFooterComponent={
+          <View style={{ paddingHorizontal: side }}>
+            {[...weather.values()].some(day => day.source !== 'expected') && <WeatherCredit />}
+          </View>
+        }
+        renderItem={({
+          item: look,
+          item: {
+            outing: { slot },
+          },
+        }) => (
+          <View style={count === 1 && { paddingHorizontal: side }}>
+            <ProposedTile
+              look={look}
+              name={nameOf(plan, slot)}
+              weather={weather.get(slot.date)}
+              width={size}
+              locked={state.locked.has(slot.id)}
+              onOpen={() => setOpenSlotId(slot.id)}
+              onLock={() => state.toggleLock(slot.id)}
+              onAddPieces={() => navigation.navigate('AddBasics')}
+            />
+          </View>
+        )}
+      />
+      <BottomBar line>
+        <Button
+          title={text.accept}
+          disabled={state.working || !looks.some(look => !look.isOwn && !look.missing)}
+          onPress={accept}
+          style={styles.main}
+        />
+        <Button
+          kind="outline"
+          icon={width < 340 ? undefined : Shuffle}
+          title={text.another}
+          onPress={state.tryAnother}
+        />
+      </BottomBar>
+      {pinRule && (
+        <PinSheet plan={plan} rule={pinRule} proposed={shown?.proposal.pieces ?? []} onClose={() => setPinRule(null)} />
+      )}
+      {openLook && dressedTrip && (
+        <SwapSheet
+          trip={dressedTrip}
+          look={openLook}
+          name={nameOf(plan, openLook.outing.slot)}
+          onSwap={pieces => state.replace(openLook.outing.slot.id, pieces)}
+          onClose={() => setOpenSlotId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function PlanForMeScreen({ route }: ScreenProps<'PlanForMe'>): ReactElement {
+  const plan = usePlan(route.params.planId);
+  return plan ? <PlanForMe key={plan.id} plan={plan} /> : <Gone />;
+}
+
+const styles = StyleSheet.create({ main: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,108 @@
+import { ArrowLeftRight, House, Pin as PinIcon } from 'lucide-react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Piece, Pin } from '../../domain/model';
+import { alternativesFor } from '../../domain/planner/alternativesFor';
+import type { DescribedLook } from '../../domain/planner/describeLooks';
+import { togglePin } from '../../domain/planner/togglePin';
+import { pinned, type Trip } from '../../domain/planner/Trip';
+import { editPlan } from '../../domain/plans/editPlan';
+import { useText } from '../../i18n/locale';
+import { lookNotesText } from '../../i18n/texts/lookNotes';
+import { plannerText } from '../../i18n/texts/planner';
+import { Chip } from '../../ui/Chips';
+import { Icon } from '../../ui/Icon';
+import { box } from '../../ui/layout';
+import { Row } from '../../ui/Row';
+import { Sheet, useSheetWidth } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { GUTTER } from '../../ui/theme';
+import { PieceGrid } from '../shared/PieceGrid';
+import { saveChange } from '../shared/saveChange';
+import { LookNotes } from './LookNotes';
+import { Thumbnail } from './Thumbnail';
+
+interface Props {
+  /** Wearing the proposed looks. */
+  trip: Trip;
+  look: DescribedLook;
+  name: string;
+  onSwap: (pieces: readonly Piece[]) => void;
+  onClose: () => void;
+}
+
+function Alternatives({ trip, look, old, onSwap, onClose }: Omit<Props, 'name'> & { old: Piece }): ReactElement {
+  const text = useText(plannerText);
+  const notes = useText(lookNotesText);
+  const width = useSheetWidth();
+  const alternatives = useMemo(
+    () => alternativesFor(trip, look.outing, old).map(each => ({ ...each.piece, alternative: each })),
+    [trip, look, old],
+  );
+  function pin(rule: Pin['rule']) {
+    onClose();
+    void saveChange(editPlan(trip.plan.id, togglePin(old.id, rule)));
+  }
+  const pins = (
+    <View style={[box.wrap, styles.pins]}>
+      <Chip
+        role="checkbox"
+        icon={PinIcon}
+        title={text.bring}
+        selected={pinned(trip.plan, 'bring').includes(old.id)}
+        onPress={() => pin('bring')}
+      />
+      <Chip icon={House} title={text.leave} onPress={() => pin('leave')} />
+    </View>
+  );
+  return (
+    <PieceGrid
+      pieces={alternatives}
+      width={width}
+      side={GUTTER}
+      header={pins}
+      empty={<Text tone="muted">{text.noAlternative}</Text>}
+      noteOf={({ alternative: { bend, packed } }) => (bend ? notes.bend[bend] : packed ? text.packed : '')}
+      onPress={({ alternative }) => {
+        onSwap(alternative.pieces);
+        onClose();
+      }}
+    />
+  );
+}
+
+/** A proposed look's pieces, and for the one that is tapped what could take its place. */
+export function SwapSheet({ name, ...props }: Props): ReactElement {
+  const text = useText(plannerText);
+  const [old, setOld] = useState<Piece | null>(null);
+  if (old && props.look.outing.pieces.includes(old)) {
+    return (
+      <Sheet tall title={text.insteadOf(old.name)} onClose={() => setOld(null)}>
+        <Alternatives old={old} {...props} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={name} onClose={props.onClose}>
+      <View>
+        <LookNotes look={props.look} variant="small" />
+      </View>
+      <View>
+        {props.look.outing.pieces.map(piece => (
+          <Row
+            key={piece.id}
+            title={piece.name}
+            start={<Thumbnail piece={piece} size={52} />}
+            end={<Icon of={ArrowLeftRight} size={18} tone="thread" />}
+            onPress={() => setOld(piece)}
+          />
+        ))}
+      </View>
+      <Text variant="small" tone="muted">
+        {text.swapHint}
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ pins: { paddingBottom: 8 } });
