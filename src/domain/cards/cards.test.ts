@@ -66,6 +66,12 @@ test('a title of 60 characters loses none, splits no emoji and stays in its heig
   );
 });
 
+test('words stay whole when only the least size fits', () => {
+  expect(
+    fitText('Abendessen am Hafen mit Freunden', { face: 'serif', width: 108, height: 22, size: 21, least: 10.7 }).lines,
+  ).toEqual(['Abendessen am', 'Hafen mit Freunden']);
+});
+
 test('text that cannot fit ends in an ellipsis', () => {
   expect(
     fitText('one two three four five six', { face: 'sans', width: 50, height: 13, size: 10, least: 10 }).lines,

@@ -23,6 +23,7 @@ const WIDTHS: [RegExp, serif: number, sans: number][] = [
   [/^[\u0250-\u1fff]/, 0.66, 0.68],
 ];
 const WIDEST = 1.25;
+const SIZES_TRIED = 24;
 
 function ems(text: string, face: Face): number {
   let total = 0;
@@ -58,7 +59,8 @@ export function fitText(
   const words = (text.replace(/[^\S\u00a0]+/g, ' ').match(/ ?[^ -]*-?/g) ?? []).filter(Boolean).map(measured);
   const linesAt = (size: number) => Math.max(1, Math.floor(height / (size * LEADING[face])));
 
-  for (let size = most; size >= least; size -= most / 40) {
+  for (let step = 0; step <= SIZES_TRIED; step++) {
+    const size = most - ((most - least) * step) / SIZES_TRIED;
     const lines = wrap(words, width / size);
     if (lines.length > linesAt(size) || words.some(([, wordWidth]) => wordWidth > width / size)) continue;
     // Narrowed as far as the number of lines allows, the lines come out about equally long.
