@@ -1,4 +1,4 @@
-// Builds all that the package holds.
+// Builds all that the package holds. npm runs it before packing, and when it installs from git.
 import { globSync, rmSync } from 'node:fs';
 import { build } from 'vite';
 import { buildWeb } from './buildWeb.js';

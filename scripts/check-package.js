@@ -35,13 +35,10 @@ async function start(command, args, options) {
 
 async function checkInstall(label, source, { name, version }, openMeteoUrl) {
   const prefix = emptyFolder(label);
-  run(scratch, 'npm', 'install', '--global', '--prefix', prefix, '--no-audit', '--no-fund', '--loglevel=error', source);
-  assert.ok(
-    !existsSync(join(prefix, 'lib/node_modules', name, 'node_modules/react-native')),
-    'The phone toolchain was installed.',
-  );
+  run(scratch, 'npm', 'install', '--prefix', prefix, '--no-audit', '--no-fund', '--loglevel=error', source);
+  assert.ok(!existsSync(join(prefix, 'node_modules/react-native')), 'The phone toolchain was installed.');
 
-  const command = join(prefix, 'bin', name);
+  const command = join(prefix, 'node_modules/.bin', name);
   const cwd = emptyFolder(`${label} elsewhere`);
   assert.equal(run(cwd, command, '--version'), version);
   assert.match(run(cwd, command, '--help'), /^Usage:/);
