@@ -28,7 +28,7 @@ export async function choose(page: Page, group: string, name: string) {
 }
 
 /** Presses a button that opens the camera or the library, and answers with these files. */
-export async function pickWith(page: Page, name: string, files) {
+export async function pickWith(page: Page, name: string | RegExp, files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, name).last().click()]);
   await chooser.setFiles(files);
 }
