@@ -79,6 +79,22 @@ test.each([0, 1, 2, 3])('a disk that is full after %i files leaves none', async 
   expect(await photoFiles.list()).toEqual([]);
 });
 
+test('a model that is slow to come holds photos up for a minute, and serves those that follow it', async () => {
+  const download = Promise.withResolvers();
+  vi.resetModules();
+  vi.doMock('../../platform/model', () => ({ loadModel: () => download.promise }));
+  const { studyPhoto } = await import('./studyPhoto');
+  const square = { data: new Uint8Array(4), width: 1, height: 1, order: 'RGBA', premultiplied: false };
+  vi.useFakeTimers();
+  const first = studyPhoto(square);
+  await vi.advanceTimersByTimeAsync(60_000);
+  vi.useRealTimers();
+  expect(await first).toBeNull();
+  download.resolve(async () => ({ mask: new Float32Array(4), types: [1], colours: [1] }));
+  await download.promise;
+  expect(await studyPhoto(square)).toMatchObject({ guess: { type: 'tshirt', colour: 'black' } });
+});
+
 test('without the model a photo is still stored, with no guess', async () => {
   vi.resetModules();
   vi.doMock('../../platform/photoFiles', () => ({ photoFiles }));

@@ -5,12 +5,28 @@ import { type Guess, readGuess } from '../../domain/vision/readGuess';
 import type { GarmentModel } from '../../platform/GarmentModel';
 import { loadModel } from '../../platform/model';
 
+/** On the web the model is a download, and one that stalls must not hold photos up for ever. */
+const PATIENCE_MS = 60_000;
+
 let model: Promise<GarmentModel> | undefined;
+
+function loadPatiently(): Promise<GarmentModel> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The model is taking too long')), PATIENCE_MS);
+    loadModel()
+      .then(loaded => {
+        // However late, it serves the photos that follow.
+        model = Promise.resolve(loaded);
+        resolve(loaded);
+      }, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
 
 /** What the model makes of a photo. Null if it cannot load or run: the piece is then added without guesses. */
 export async function studyPhoto(square: Pixels): Promise<{ guess: Guess; outline: Outline | null } | null> {
   try {
-    const run = await (model ??= loadModel());
+    const run = await (model ??= loadPatiently());
     const { mask, types, colours } = await run(modelInput(square));
     return { guess: readGuess(types, colours), outline: findOutline(mask) };
   } catch {
