@@ -1,0 +1,76 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { cameraJpeg, CORNERS, cornersOf, quarters, tshirtOnFloor } from '../test/photos/drawnPhotos';
+import { expect, test } from './support/test';
+import { openWardrobe, pickWith } from './support/wardrobeSteps';
+
+const drawn = (svg: string) => sharp(Buffer.from(svg));
+
+async function importFiles(page: Page, files: Record<string, Buffer>) {
+  await page.goto('/');
+  await openWardrobe(page);
+  await page.getByRole('button', { name: 'More', exact: true }).click();
+  const chosen = Object.entries(files).map(([name, buffer]) => ({
+    name,
+    buffer,
+    mimeType: 'application/octet-stream',
+  }));
+  await pickWith(page, 'Choose photos', chosen);
+}
+
+/** The uncut photos in the app's folder. */
+async function storedPhotos(page: Page) {
+  const encoded = await page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('photos', { create: true });
+    const files = [];
+    for await (const name of folder.keys()) {
+      if (!/^[^.]+\.thumb\.jpg$/.test(name)) continue;
+      const file = await (await folder.getFileHandle(name.replace('.thumb', ''))).getFile();
+      files.push(Array.from(new Uint8Array(await file.arrayBuffer()), byte => String.fromCharCode(byte)).join(''));
+    }
+    return files;
+  });
+  return encoded.map(text => Buffer.from(text, 'latin1'));
+}
+
+test('photos of every kind are stored upright, in their colours, at most 1200 px and with no metadata', async ({
+  page,
+}) => {
+  const small = quarters(96, 128);
+  const files = {
+    '12-megapixels.jpg': await cameraJpeg(sharp, quarters(3024, 4032), 6),
+    'mirrored.jpg': await cameraJpeg(sharp, small, 7),
+    'print.jpg': await drawn(small).toColourspace('cmyk').jpeg().toBuffer(),
+    'named wrongly.png': await drawn(small).webp().toBuffer(),
+    'new.avif': await drawn(small).avif({ effort: 0 }).toBuffer(),
+    'IPHONE.HEIC': readFileSync('test/photos/quarters-p3.heic'),
+  };
+  await importFiles(page, files);
+  await expect.poll(async () => (await storedPhotos(page)).length, { timeout: 40_000 }).toBe(6);
+
+  const sizes = [];
+  for (const bytes of await storedPhotos(page)) {
+    const { format, width, height, exif } = await sharp(bytes).metadata();
+    expect({ format, exif, corners: await cornersOf(sharp, bytes) }).toEqual({
+      format: 'jpeg',
+      exif: undefined,
+      corners: CORNERS,
+    });
+    // The HEIC's red is 190 in its own wider colours, and 206 in sRGB.
+    expect((await sharp(bytes).raw().toBuffer())[0]).toBeGreaterThan(198);
+    sizes.push(`${width}x${height}`);
+  }
+  expect(sizes.sort()).toEqual(['900x1200', ...Array(5).fill('96x128')]);
+});
+
+test('a garment is named and cut out on the device, and damaged files beside it are refused', async ({ page }) => {
+  const jpeg = await drawn(tshirtOnFloor()).jpeg().toBuffer();
+  await importFiles(page, {
+    'half.jpg': jpeg.subarray(0, jpeg.length / 2),
+    'half.heic': readFileSync('test/photos/quarters-p3.heic').subarray(0, 600),
+    'shirt.jpg': jpeg,
+  });
+  await expect(page.getByText('Red T-shirt').first()).toBeVisible({ timeout: 40_000 });
+  expect(await storedPhotos(page)).toHaveLength(1);
+});
