@@ -5,7 +5,7 @@ const packages = names => `^node_modules/(${names.join('|')})/`;
 
 /** These only draw, and work alike on the web, so screens may use them. */
 const DRAWING = /^react-native(-(web|svg|screens|safe-area-context|reanimated|gesture-handler|sortables|worklets))?$/;
-const DEVICE = /react-native(-|\/|$)|op-sqlite|^expo|^burnt$|^html2canvas/;
+const DEVICE = /react-native(-|\/|$)|op-sqlite|^expo|^burnt$/;
 const deviceLibraries = Object.keys(devDependencies).filter(
   name => DEVICE.test(name) && !DRAWING.test(name) && name !== 'lucide-react-native',
 );
@@ -50,11 +50,7 @@ module.exports = {
       { path: '^src/', pathNot: '^src/platform/' },
       { path: packages(deviceLibraries) },
     ),
-    rule(
-      'only-data-uses-sql',
-      { path: '^src/', pathNot: '^src/(data|platform)/' },
-      { path: ['^src/platform/sqlite', packages(['kysely'])] },
-    ),
+    rule('only-data-uses-sql', { path: '^src/', pathNot: '^src/(data|platform)/' }, { path: '^src/platform/sqlite' }),
     rule('the-app-has-no-node', { path: '^src/' }, { dependencyTypes: ['core'] }),
     rule('packages-are-declared', {}, { dependencyTypes: ['npm-no-pkg'] }),
   ],

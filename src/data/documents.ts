@@ -11,7 +11,7 @@ const pathOf = (scope: string, key: string) => `${scope}/${key}`;
 export const documentsQuery = queryOptions({
   queryKey: ['documents'],
   queryFn: async (): Promise<Documents> => {
-    const rows = await database().selectFrom('documents').selectAll().execute();
+    const rows = await database().run<Record<'scope' | 'key' | 'value', string>>('SELECT * FROM documents');
     return new Map(rows.map(row => [pathOf(row.scope, row.key), JSON.parse(row.value)]));
   },
   ...STORED,
@@ -47,13 +47,8 @@ export async function writeDocument(scope: Scope, key: string, value: unknown): 
   if (value === null && readDocument(scope, key) === null) return true;
   show(pathOf(scope, key), value);
   try {
-    if (value === null)
-      await database().deleteFrom('documents').where('scope', '=', scope).where('key', '=', key).execute();
-    else
-      await database()
-        .replaceInto('documents')
-        .values({ scope, key, value: JSON.stringify(value) })
-        .execute();
+    if (value === null) await database().run('DELETE FROM documents WHERE scope = ? AND key = ?', scope, key);
+    else await database().run('REPLACE INTO documents VALUES (?, ?, ?)', scope, key, JSON.stringify(value));
     return true;
   } catch {
     return false;

@@ -4,7 +4,7 @@ import type { Library, Plan, Stamp } from '../domain/model';
 import { newId } from '../platform/newId';
 import { database } from './database/database';
 import { readLibrary } from './database/readLibrary';
-import { writeLibrary } from './database/writeLibrary';
+import { statementsBetween } from './database/statementsBetween';
 import { queryClient, STORED } from './queryClient';
 
 export const libraryQuery = queryOptions({ queryKey: ['library'], queryFn: () => readLibrary(database()), ...STORED });
@@ -51,9 +51,7 @@ export function commit(make: MakeChange): Promise<Outcome> {
     try {
       // This change was built on one that has since been rolled back.
       if (lastFailure && lastFailure !== failureWhenMade) return lastFailure;
-      await database()
-        .transaction()
-        .execute(transaction => writeLibrary(transaction, before, after));
+      await database().transaction(statementsBetween(before, after));
       return { ok: true, before, after };
     } catch (error) {
       queryClient.setQueryData(libraryQuery.queryKey, before);

@@ -1,68 +1,103 @@
-import type { Kit, Library, PackItem, Photo, Plan, Stop } from '../../domain/model';
+import type { Kit, Library, Look, PackItem, Photo, Piece, Plan, Stop } from '../../domain/model';
 import type { Database } from './database';
-import type { Member, Tables } from './tables';
+import { COLUMNS, type Member, type Tables } from './tables';
 
-function byId<T extends { id: string }>(entities: T[]): Map<string, T> {
-  return new Map(entities.map(entity => [entity.id, entity]));
+// One row with a JSON array for each table: crossing from SQLite to JavaScript costs by the cell, and by the query.
+const EVERYTHING = `SELECT ${Object.entries(COLUMNS)
+  .map(([table, columns]) => {
+    const row = columns.map(column => `'${column}', ${column}`).join(', ');
+    return `(SELECT json_group_array(json_object(${row})) FROM "${table}") AS ${table}`;
+  })
+  .join(', ')}`;
+
+function byId<Row extends { id: string }, T>(rows: Row[], read: (row: Row) => T): Map<string, T> {
+  const entities = new Map<string, T>();
+  for (const row of rows) entities.set(row.id, read(row));
+  return entities;
 }
 
-function byOwner<Row extends Member, T>(rows: Row[], read: (row: Omit<Row, keyof Member>) => T): (id: string) => T[] {
+function byOwner<Row extends Member, T>(rows: Row[], read: (row: Row) => T): (id: string) => T[] {
   const lists = new Map<string, T[]>();
-  for (const { ownerId, position, ...row } of rows) {
-    const list = lists.get(ownerId) ?? [];
-    list[position] = read(row);
-    lists.set(ownerId, list);
+  for (const row of rows) {
+    const list = lists.get(row.ownerId) ?? [];
+    list[row.position] = read(row);
+    lists.set(row.ownerId, list);
   }
   return id => lists.get(id) ?? [];
 }
 
-function readStop({ latitude, longitude, timezone, ...stop }: Omit<Tables['stops'], keyof Member>): Stop {
-  const found = latitude !== null && longitude !== null && timezone !== null;
-  return { ...stop, position: found ? { latitude, longitude, timezone } : null };
+function readPiece(row: Tables['pieces']): Piece {
+  const photo = row.photo === null ? null : (JSON.parse(row.photo) as Photo);
+  return { ...row, photo, isLayer: !!row.isLayer, isSample: !!row.isSample };
 }
 
-function readItem(row: Omit<Tables['packItems'], keyof Member>): PackItem {
-  return { ...row, manual: !!row.manual, packed: !!row.packed, perDay: !!row.perDay, worn: !!row.worn };
+function readStop({ id, name, region, country, startDate, latitude, longitude, timezone }: Tables['stops']): Stop {
+  const found = latitude !== null && longitude !== null && timezone !== null;
+  return { id, name, region, country, startDate, position: found ? { latitude, longitude, timezone } : null };
+}
+
+function readItem({
+  id,
+  pieceId,
+  text,
+  preset,
+  state,
+  quantity,
+  grams,
+  manual,
+  packed,
+  perDay,
+  worn,
+}: Tables['packItems']): PackItem {
+  return {
+    id,
+    pieceId,
+    text,
+    preset,
+    state,
+    quantity,
+    grams,
+    manual: !!manual,
+    packed: !!packed,
+    perDay: !!perDay,
+    worn: !!worn,
+  };
 }
 
 export async function readLibrary(db: Database): Promise<Library> {
-  const all = <Table extends keyof Tables>(table: Table) =>
-    db
-      .selectFrom(table as keyof Tables)
-      .selectAll()
-      .execute() as unknown as Promise<Tables[Table][]>;
+  const [json] = await db.run<Record<keyof Tables, string>>(EVERYTHING);
+  const rows = <Table extends keyof Tables>(table: Table) => JSON.parse(json![table]) as Tables[Table][];
 
-  const pieceIdsOf = byOwner(await all('lookPieces'), row => row.pieceId);
-  const stopsOf = byOwner(await all('stops'), readStop);
-  const slotsOf = byOwner(await all('slots'), row => row);
-  const pinsOf = byOwner(await all('pins'), row => row);
-  const itemsOf = byOwner(await all('packItems'), readItem);
+  const pieceIdsOf = byOwner(rows('lookPieces'), row => row.pieceId);
+  const stopsOf = byOwner(rows('stops'), readStop);
+  const slotsOf = byOwner(rows('slots'), ({ id, kind, label, date, time, dressCode, lookId }) => ({
+    id,
+    kind,
+    label,
+    date,
+    time,
+    dressCode,
+    lookId,
+  }));
+  const pinsOf = byOwner(rows('pins'), ({ pieceId, rule }) => ({ pieceId, rule }));
+  const itemsOf = byOwner(rows('packItems'), readItem);
 
   return {
-    pieces: byId(
-      (await all('pieces')).map(row => ({
-        ...row,
-        photo: row.photo === null ? null : (JSON.parse(row.photo) as Photo),
-        isLayer: !!row.isLayer,
-        isSample: !!row.isSample,
-      })),
-    ),
-    looks: byId((await all('looks')).map(row => ({ ...row, isSample: !!row.isSample, pieceIds: pieceIdsOf(row.id) }))),
-    plans: byId(
-      (await all('plans')).map(row => ({
-        ...row,
-        stops: stopsOf(row.id),
-        slots: slotsOf(row.id),
-        pins: pinsOf(row.id),
-        items: itemsOf(row.id),
-        expectations: JSON.parse(row.expectations) as Plan['expectations'],
-        washDates: JSON.parse(row.washDates) as Plan['washDates'],
-        declined: JSON.parse(row.declined) as Plan['declined'],
-        listBuilt: !!row.listBuilt,
-        remind: !!row.remind,
-        isSample: !!row.isSample,
-      })),
-    ),
-    kits: byId((await all('kits')).map(row => ({ ...row, items: JSON.parse(row.items) as Kit['items'] }))),
+    pieces: byId(rows('pieces'), readPiece),
+    looks: byId(rows('looks'), (row): Look => ({ ...row, isSample: !!row.isSample, pieceIds: pieceIdsOf(row.id) })),
+    plans: byId(rows('plans'), (row): Plan => ({
+      ...row,
+      stops: stopsOf(row.id),
+      slots: slotsOf(row.id),
+      pins: pinsOf(row.id),
+      items: itemsOf(row.id),
+      expectations: JSON.parse(row.expectations) as Plan['expectations'],
+      washDates: JSON.parse(row.washDates) as Plan['washDates'],
+      declined: JSON.parse(row.declined) as Plan['declined'],
+      listBuilt: !!row.listBuilt,
+      remind: !!row.remind,
+      isSample: !!row.isSample,
+    })),
+    kits: byId(rows('kits'), (row): Kit => ({ ...row, items: JSON.parse(row.items) as Kit['items'] })),
   };
 }

@@ -28,5 +28,65 @@ export interface Tables {
   pins: Member & Pin;
   packItems: Member & Flat<PackItem>;
   kits: { id: string; name: string; items: string; createdAt: string };
-  documents: { scope: string; key: string; value: string };
 }
+
+const MEMBER = ['ownerId', 'position'] as const;
+
+/** What is read and written of each table. */
+export const COLUMNS: { [Table in keyof Tables]: readonly (keyof Tables[Table])[] } = {
+  pieces: [
+    'id',
+    'name',
+    'category',
+    'type',
+    'colour',
+    'isLayer',
+    'warmth',
+    'formality',
+    'grams',
+    'wears',
+    'photo',
+    'confidence',
+    'isSample',
+    'createdAt',
+  ],
+  looks: ['id', 'name', 'isSample', 'createdAt'],
+  lookPieces: [...MEMBER, 'pieceId'],
+  plans: [
+    'id',
+    'kind',
+    'title',
+    'occasion',
+    'startDate',
+    'endDate',
+    'note',
+    'expectations',
+    'washDates',
+    'listBuilt',
+    'declined',
+    'emptyBagGrams',
+    'bagLimitGrams',
+    'remind',
+    'isSample',
+    'createdAt',
+    'updatedAt',
+  ],
+  stops: [...MEMBER, 'id', 'name', 'region', 'country', 'latitude', 'longitude', 'timezone', 'startDate'],
+  slots: [...MEMBER, 'id', 'kind', 'label', 'date', 'time', 'dressCode', 'lookId'],
+  pins: [...MEMBER, 'pieceId', 'rule'],
+  packItems: [
+    ...MEMBER,
+    'id',
+    'pieceId',
+    'text',
+    'preset',
+    'manual',
+    'packed',
+    'state',
+    'quantity',
+    'perDay',
+    'grams',
+    'worn',
+  ],
+  kits: ['id', 'name', 'items', 'createdAt'],
+};
