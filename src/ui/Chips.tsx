@@ -81,7 +81,14 @@ export function Chips<T>({ label, choices, value, onChange, scrollInset }: Props
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, minWidth: TARGET, maxWidth: '100%', justifyContent: 'center', borderRadius: 24 },
+  target: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 3,
+    borderRadius: 24,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
