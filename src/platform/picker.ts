@@ -42,7 +42,12 @@ async function shoot() {
   }
 }
 
+let isOpen = false;
+
 export async function pickPhotos(source: PickSource): Promise<Picked> {
+  // The library keeps one promise, so a double tap would lose the first one's answer.
+  if (isOpen) return 'cancelled';
+  isOpen = true;
   try {
     const picked =
       source === 'camera'
@@ -53,6 +58,8 @@ export async function pickPhotos(source: PickSource): Promise<Picked> {
     return picked.map(({ path, filename }) => ({ uri: path, name: filename || path.replace(/.*\//, '') }));
   } catch (error) {
     return OUTCOMES[(error as { code: PickerErrorCode }).code] ?? 'failed';
+  } finally {
+    isOpen = false;
   }
 }
 

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, Keyboard, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { LIST_WINDOW } from '../../platform/listWindow';
 import { columnsOf, useLayout } from '../../ui/layout';
 import { PieceTile, type Tiled, type TileProps } from './PieceTile';
 
@@ -81,7 +82,7 @@ export function PieceGrid<T extends Tiled>({
       )}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: headerHeight + index * rowHeight })}
       initialNumToRender={Math.ceil((height * 0.6) / rowHeight)}
-      windowSize={2}
+      windowSize={LIST_WINDOW}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       keyboardShouldPersistTaps="handled"

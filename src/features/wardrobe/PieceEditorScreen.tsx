@@ -10,6 +10,7 @@ import { textError } from '../../i18n/textError';
 import { commonText } from '../../i18n/texts/common';
 import { pieceEditorText } from '../../i18n/texts/pieceEditor';
 import type { PickedPhoto } from '../../platform/Picking';
+import { showToast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import type { InputHandle } from '../../ui/Input';
@@ -59,7 +60,11 @@ function PieceEditor({ piece }: { piece?: Piece }): ReactElement {
       nameField.current?.focus();
       return false;
     }
-    if (!isWeightValid || (addsToWardrobe(piece, form) && !(await gate.admit('pieces')))) return false;
+    if (!isWeightValid) {
+      showToast(text.checkWeight, 'error');
+      return false;
+    }
+    if (addsToWardrobe(piece, form) && !(await gate.admit('pieces'))) return false;
     // A photo taken in the app exists nowhere else.
     const undo = piece?.photo && piece.photo.name !== form.photo?.name ? text.photoChanged : undefined;
     return (await saveChange((_, stamp) => savePiece(piece, form, stamp), { undo })) && leave();

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { Check } from 'lucide-react-native';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { usePieces } from '../../data/library';
 import { piecesById } from '../../domain/looks/lookPieces';
 import { editPieces } from '../../domain/wardrobe/editPieces';
 import { unreviewedPieces } from '../../domain/wardrobe/findPieces';
 import { useText } from '../../i18n/locale';
 import { photoImportText } from '../../i18n/texts/photoImport';
+import { LIST_WINDOW } from '../../platform/listWindow';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { box, useLayout } from '../../ui/layout';
@@ -47,7 +47,9 @@ export function ReviewPiecesScreen(): ReactElement {
         </EmptyState>
       ) : (
         <>
-          <FlashList
+          <FlatList
+            initialNumToRender={6}
+            windowSize={LIST_WINDOW}
             data={pieces}
             keyExtractor={piece => piece.id}
             contentContainerStyle={{ paddingHorizontal: side, paddingBottom: 16 }}

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useImport } from '../../data/importPhotos';
 import { usePieces } from '../../data/library';
@@ -19,6 +19,8 @@ import { WardrobeHeader } from './home/WardrobeHeader';
 import { WardrobeNotices } from './home/WardrobeNotices';
 import { WhileShowing } from './home/WhileShowing';
 
+const NONE: ReadonlySet<string> = new Set();
+
 export function WardrobeScreen(): ReactElement {
   const { side } = useLayout('wide');
   const all = usePieces();
@@ -28,6 +30,8 @@ export function WardrobeScreen(): ReactElement {
   const [selected, setSelected] = useState<Selection>();
   const found = useFoundPieces(filter);
   const isEmpty = all.size === 0;
+  // The header answers the tap. Drawing every tile, at first or as a checkbox, follows a moment later.
+  const gridMode = useDeferredValue<'unseen' | 'opening' | 'selecting'>(selected ? 'selecting' : 'opening', 'unseen');
 
   const narrow = useCallback((changed: Partial<PieceFilter>) => setFilter(before => ({ ...before, ...changed })), []);
   const setCategory = useCallback((category: Category | null) => narrow({ category }), [narrow]);
@@ -67,17 +71,19 @@ export function WardrobeScreen(): ReactElement {
         {isEmpty && <WardrobeNotices />}
       </View>
       {isEmpty ? (
-        !isImporting && <EmptyWardrobe />
+        <EmptyWardrobe isImporting={isImporting} />
       ) : (
         <>
           <CategoryChips value={filter.category} onChange={setCategory} side={side} />
-          <WardrobeGrid
-            {...found}
-            isSearching={isSearching}
-            selected={selected}
-            onSelect={setSelected}
-            onShowAll={showAll}
-          />
+          {gridMode !== 'unseen' && (
+            <WardrobeGrid
+              {...found}
+              isSearching={isSearching}
+              selected={gridMode === 'selecting' ? (selected ?? NONE) : undefined}
+              onSelect={setSelected}
+              onShowAll={showAll}
+            />
+          )}
         </>
       )}
       <WhileShowing onBack={selected ? stopSelecting : isSearching ? stopSearch : null} />

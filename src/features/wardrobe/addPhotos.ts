@@ -6,7 +6,7 @@ import type { LimitGate } from '../shared/useLimitGate';
 import { askForPhotos } from './askForPhotos';
 import { namerAmong } from './namerAmong';
 
-/** Whether the user has been shooting one piece after another. */
+/** Whether a series of shots waits for the tap that takes the next. */
 export const useSeries = create(() => ({ isOn: false }));
 
 export function addPhotos(photos: readonly PickedPhoto[]): void {
@@ -24,7 +24,7 @@ export async function shootSeries(gate: LimitGate): Promise<boolean> {
     const shot = await askForPhotos('camera');
     if (shot.length === 0) break;
     hasShot = true;
-    useSeries.setState({ isOn: true });
+    useSeries.setState({ isOn: !CAN_REOPEN_CAMERA });
     addPhotos(shot);
     if (!CAN_REOPEN_CAMERA) break;
   }

@@ -6,35 +6,30 @@ import { photoText } from '../../../i18n/texts/photos';
 import type { PickSource } from '../../../platform/Picking';
 import { Button } from '../../../ui/Button';
 import { box } from '../../../ui/layout';
-import { useOnce } from '../../shared/useOnce';
 
 interface Props {
-  hasPhoto: boolean;
-  /** Whether picking several makes sense. */
-  isNew: boolean;
+  /** A new piece with no photo yet: the buttons lead, and several photos may be picked. */
+  isBlank: boolean;
   onPick: (source: PickSource) => Promise<void>;
 }
 
-export function PhotoButtons({ hasPhoto, isNew, onPick }: Props): ReactElement {
+export function PhotoButtons({ isBlank, onPick }: Props): ReactElement {
   const text = useText(photoText);
-  const once = useOnce();
-  const many = isNew && !hasPhoto;
-  // A second call to an open picker would lose the first one's answer.
-  const pick = (source: PickSource) => () => once(() => onPick(source).then(() => false));
+
   return (
     <View style={[box.wrap, styles.buttons]}>
       <Button
-        kind={hasPhoto ? 'link' : isNew ? 'primary' : 'outline'}
+        kind={isBlank ? 'primary' : 'link'}
         icon={Camera}
         title={text.takePhoto}
-        onPress={pick('camera')}
+        onPress={() => onPick('camera')}
         style={styles.button}
       />
       <Button
-        kind={hasPhoto ? 'link' : 'outline'}
+        kind={isBlank ? 'outline' : 'link'}
         icon={Images}
-        title={many ? text.choosePhotos : text.choosePhoto}
-        onPress={pick(many ? 'many' : 'one')}
+        title={isBlank ? text.choosePhotos : text.choosePhoto}
+        onPress={() => onPick(isBlank ? 'many' : 'one')}
         style={styles.button}
       />
     </View>

@@ -31,7 +31,7 @@ export function PhotoSection({ draft, photo: { isPreparing, remark }, isNew, onP
   const navigation = useNavigation();
   const gate = useLimitGate();
   const once = useOnce();
-  const hasPhoto = draft.value.photo !== null;
+  const isBlank = isNew && draft.value.photo === null;
 
   async function shootSeveral(): Promise<boolean> {
     if (!(await shootSeries(gate))) return false;
@@ -45,12 +45,8 @@ export function PhotoSection({ draft, photo: { isPreparing, remark }, isNew, onP
       {remark && (
         <Notice warning text={remark.twin ? refusalText(remark) : `${remark.file} · ${refusalText(remark)}`} />
       )}
-      <PhotoButtons
-        hasPhoto={hasPhoto}
-        isNew={isNew}
-        onPick={async source => onPhotos(await askForPhotos(source, draft.key))}
-      />
-      {isNew && !hasPhoto && (
+      <PhotoButtons isBlank={isBlank} onPick={async source => onPhotos(await askForPhotos(source, draft.key))} />
+      {isBlank && (
         <View style={[box.wrap, styles.others]}>
           <Button kind="link" title={text.keepShooting} onPress={() => once(shootSeveral)} />
           <Button

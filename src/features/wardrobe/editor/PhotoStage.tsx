@@ -1,4 +1,4 @@
-import { ChevronDown, ChevronLeft, ChevronRight, ChevronUp, X } from 'lucide-react-native';
+import { ChevronDown, ChevronLeft, ChevronRight, ChevronUp, ImageOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Photo } from '../../../domain/model';
@@ -94,8 +94,8 @@ export function PhotoStage({ piece, isPreparing, onChange }: Props): ReactElemen
           {photo && !isPreparing && (
             <>
               <IconButton
-                icon={X}
-                size={18}
+                icon={ImageOff}
+                size={20}
                 tone="muted"
                 label={text.removePhoto}
                 onPress={() => onChange(null)}

@@ -1,9 +1,9 @@
 import { Camera, Images } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useText } from '../../../i18n/locale';
 import { photoText } from '../../../i18n/texts/photos';
 import { wardrobeText } from '../../../i18n/texts/wardrobe';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { GarmentDrawing } from '../../../ui/drawings/GarmentDrawing';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -33,11 +33,12 @@ function FirstTiles(): ReactElement {
   );
 }
 
-export function EmptyWardrobe(): ReactElement {
+export function EmptyWardrobe({ isImporting }: { isImporting: boolean }): ReactElement {
   const text = useText(wardrobeText);
   const photos = useText(photoText);
   const gate = useLimitGate();
   const add = useAddPiece();
+  if (isImporting) return <EmptyState title={text.arriving} hint={text.arrivingHint} picture={<FirstTiles />} />;
   return (
     <EmptyState title={text.emptyTitle} hint={text.emptyHint} picture={<FirstTiles />}>
       <Button icon={Camera} title={text.firstPiece} onPress={() => add('PieceEditor')} />

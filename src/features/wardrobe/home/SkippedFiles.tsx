@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { dismissSkipped, useImport } from '../../../data/importPhotos';
 import { useText } from '../../../i18n/locale';
 import { commonText } from '../../../i18n/texts/common';
@@ -34,7 +33,7 @@ export function SkippedFiles(): ReactElement | null {
       />
       {isOpen && (
         <Sheet tall title={title} onClose={() => setOpen(false)}>
-          <FlashList
+          <FlatList
             data={skipped}
             tabIndex={0}
             renderItem={({ item }) => (

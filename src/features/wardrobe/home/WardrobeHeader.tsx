@@ -8,6 +8,7 @@ import { commonText } from '../../../i18n/texts/common';
 import { photoText } from '../../../i18n/texts/photos';
 import { wardrobeText } from '../../../i18n/texts/wardrobe';
 import { IconButton } from '../../../ui/IconButton';
+import { useLayout } from '../../../ui/layout';
 import { Menu } from '../../../ui/Menu';
 import { TabHeader } from '../../../ui/NavBar';
 import { Row } from '../../../ui/Row';
@@ -58,11 +59,13 @@ export const WardrobeHeader = memo(function WardrobeHeader({ isEmpty, onSearch, 
   const order = usePieceOrder();
   const [sheet, setSheet] = useState<'menu' | 'sort' | null>(null);
   const close = () => setSheet(null);
+  // On the smallest phones a third button would not fit beside the title.
+  const isNarrow = useLayout().width < 320;
 
   return (
     <TabHeader title={common.wardrobe} measure="wide">
       <View style={SIDE_BY_SIDE}>
-        {!isEmpty && <IconButton icon={Search} size={22} label={text.search} onPress={onSearch} />}
+        {!isEmpty && !isNarrow && <IconButton icon={Search} size={22} label={text.search} onPress={onSearch} />}
         <IconButton icon={Ellipsis} size={22} label={common.more} onPress={() => setSheet('menu')} />
         <IconButton filled icon={Plus} label={text.addPiece} onPress={() => add('PieceEditor')} />
       </View>
@@ -75,6 +78,7 @@ export const WardrobeHeader = memo(function WardrobeHeader({ isEmpty, onSearch, 
             { icon: Images, title: photos.choosePhotos, onPress: () => chooseManyPhotos(gate) },
             { icon: Camera, title: photos.keepShooting, onPress: () => shootSeries(gate) },
             { icon: Shirt, title: text.addBasics, onPress: () => add('AddBasics') },
+            !isEmpty && isNarrow && { icon: Search, title: text.search, onPress: onSearch },
             !isEmpty && { icon: CircleCheck, title: text.select, onPress: onSelect },
             !isEmpty && {
               icon: ArrowDownUp,

@@ -11,11 +11,11 @@ import { photoImportText } from '../../../i18n/texts/photoImport';
 import { photoText } from '../../../i18n/texts/photos';
 import { pieceEditorText } from '../../../i18n/texts/pieceEditor';
 import { Chip } from '../../../ui/Chips';
-import { IconButton } from '../../../ui/IconButton';
+import { Icon } from '../../../ui/Icon';
 import { box, useLayout } from '../../../ui/layout';
 import { PiecePicture } from '../../../ui/PiecePicture';
 import { Text } from '../../../ui/Text';
-import { RADIUS, useColours } from '../../../ui/theme';
+import { RADIUS, TARGET, useColours } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { saveChange } from '../../shared/saveChange';
 import { Swatch } from '../Swatch';
@@ -40,11 +40,12 @@ export const ReviewRow = memo(function ReviewRow({
   const { id, name, photo } = piece;
   const type = garments.type(piece.type);
   const colour = piece.colour ? garments.colour(piece.colour) : text.noColour;
+  const isCutOut = Boolean(photo?.cutout?.shown);
   const showCutout = (shown: boolean) =>
     saveChange(editPieces([id], each => ({ ...each, photo: each.photo && showingCutout(each.photo, shown) })));
 
   return (
-    <View role="group" aria-label={name} style={[styles.row, !largeText && box.row, styles.gap]}>
+    <View role="group" aria-label={name} style={largeText ? styles.stacked : styles.row}>
       <Touchable
         label={`${editor.editPiece}: ${name}`}
         onPress={() => navigation.navigate('PieceEditor', { pieceId: id })}
@@ -65,16 +66,17 @@ export const ReviewRow = memo(function ReviewRow({
             )}
           </View>
           {photo?.cutout && (
-            <IconButton
-              icon={Scissors}
-              size={18}
+            <Touchable
               role="switch"
-              aria-checked={photo.cutout.shown}
+              aria-checked={isCutOut}
               label={photos.cutout}
-              tone={photo.cutout.shown ? 'thread' : 'muted'}
-              onPress={() => showCutout(!photo.cutout?.shown)}
-              style={[styles.cutout, { borderColor: photo.cutout.shown ? colours.thread : 'transparent' }]}
-            />
+              onPress={() => showCutout(!isCutOut)}
+              style={[box.centre, styles.target]}
+            >
+              <View style={[box.centre, styles.cutout, { borderColor: isCutOut ? colours.thread : 'transparent' }]}>
+                <Icon of={Scissors} size={16} tone={isCutOut ? 'thread' : 'muted'} />
+              </View>
+            </Touchable>
           )}
         </View>
         <View style={box.wrap}>
@@ -92,8 +94,9 @@ export const ReviewRow = memo(function ReviewRow({
 });
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 5 },
-  gap: { gap: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 5 },
+  stacked: { gap: 6, paddingVertical: 14 },
   picture: { width: SIZE, height: SIZE, borderRadius: RADIUS, overflow: 'hidden' },
-  cutout: { borderWidth: 1.5, borderStyle: 'dashed' },
+  target: { width: TARGET, height: TARGET, marginRight: -8, borderRadius: TARGET / 2 },
+  cutout: { width: 32, height: 32, borderRadius: 16, borderWidth: 1, borderStyle: 'dashed' },
 });

@@ -1,0 +1,1 @@
+export const LIST_WINDOW: number = 2;
