@@ -1,4 +1,5 @@
 import { startSentryStandIn } from '../server/testing/startSentryStandIn.ts';
+import { unlistedFieldsOf } from '../test/unlistedFieldsOf';
 import { addItems, openPackingList } from './support/packingSteps';
 import { button, createPlan, dress } from './support/planSteps';
 import { startWithPremium } from './support/premiumSteps';
@@ -64,16 +65,7 @@ test('after a full run, only what the privacy page names has left the device', a
   expect(reports()[0].tags).toEqual({ code: 'forecast-failed', system: 'web', status: 502 });
   expect(reports()[0].exception.values[0].stacktrace.frames).not.toHaveLength(0);
   for (const report of reports()) {
-    expect(Object.keys(report).sort()).toEqual([
-      'event_id',
-      'exception',
-      'level',
-      'platform',
-      'release',
-      'sdk',
-      'tags',
-      'timestamp',
-    ]);
+    expect(unlistedFieldsOf(report)).toEqual([]);
     expect(report.sdk.settings.infer_ip).toBe('never');
   }
 

@@ -13,6 +13,7 @@ async function loadSentry() {
     integrations: [
       Sentry.reactNativeErrorHandlersIntegration(),
       Sentry.createReactNativeRewriteFrames(),
+      Sentry.debugMetaIntegration(),
       Sentry.dedupeIntegration(),
     ],
   });

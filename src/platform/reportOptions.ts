@@ -19,13 +19,21 @@ export type ErrorCode =
 const SCRIPT_NAME = /[\w.-]+\.(js|bundle|jsbundle)$/;
 const identifier = (name: string | undefined) => (name && /^[\w$.]{1,80}$/.test(name) ? name : undefined);
 
+/** Without its folder or host, and undefined for anything but a script. */
+const scriptOf = (path = '') => SCRIPT_NAME.exec(path)?.[0].replace(/^/, 'app:///');
+
 /** A message that spans lines can pass for part of the stack, so only places in our scripts are kept. */
-function scrubFrame({ filename = '', function: name, lineno, colno }: StackFrame): StackFrame[] {
-  const script = SCRIPT_NAME.exec(filename)?.[0];
-  return script && lineno
-    ? [{ filename: `app:///${script}`, function: identifier(name), lineno, colno, in_app: true }]
-    : [];
+function scrubFrame({ filename, function: name, lineno, colno }: StackFrame): StackFrame[] {
+  const script = scriptOf(filename);
+  return script && lineno ? [{ filename: script, function: identifier(name), lineno, colno, in_app: true }] : [];
 }
+
+/** The ids of the build's source maps, which make a stack readable. */
+const sourceMapsOf = ({ debug_meta }: ErrorEvent) =>
+  debug_meta?.images?.flatMap(({ type, debug_id, code_file }) => {
+    const script = scriptOf(code_file);
+    return type === 'sourcemap' && script ? [{ type, debug_id, code_file: script }] : [];
+  });
 
 function scrubException({ type, stacktrace, mechanism }: Exception, code: string): Exception {
   return {
@@ -50,6 +58,7 @@ function rebuild(event: ErrorEvent, { originalException }: EventHint, system: st
     // Among the SDK's settings is the one that tells Sentry not to store the sender's address.
     sdk: event.sdk,
     tags: { code, system, status: typeof status === 'number' ? status : undefined },
+    debug_meta: { images: sourceMapsOf(event) },
     exception: { values: event.exception?.values?.map(exception => scrubException(exception, code)) },
   };
 }

@@ -1,3 +1,4 @@
+import { unlistedFieldsOf } from '../unlistedFieldsOf';
 import { device } from './device';
 import { dressedTrip, eventually, findText, launchWith, tap } from './steps';
 
@@ -19,6 +20,7 @@ test('what Sentry’s SDK sends holds nothing of the user, and nothing goes thro
   });
   const native = { initNativeSdk: jest.fn(), captureEnvelope: jest.fn(), fetchNativeDeviceContexts: jest.fn() };
   jest.doMock('../../node_modules/@sentry/react-native/dist/js/NativeRNSentry', () => native);
+  globalThis._sentryDebugIds = { 'Error\n    at global (address at main.jsbundle:1:1)': 'build-id' };
   let onUncaught;
   jest.spyOn(ErrorUtils, 'getGlobalHandler').mockReturnValue(() => {});
   jest.spyOn(ErrorUtils, 'setGlobalHandler').mockImplementation(handler => (onUncaught = handler));
@@ -36,17 +38,11 @@ test('what Sentry’s SDK sends holds nothing of the user, and nothing goes thro
   const [forecast, crash] = sent.map(request => JSON.parse(request.split('\n').at(-1)));
   expect(forecast.tags).toMatchObject({ code: 'forecast-failed', status: 502 });
   expect(crash).toMatchObject({ level: 'fatal', exception: { values: [{ type: 'RangeError', value: 'uncaught' }] } });
+  expect(crash.debug_meta.images).toMatchObject([
+    { debug_id: 'build-id', code_file: expect.stringMatching(/^app:.*bundle$/) },
+  ]);
   for (const report of [forecast, crash]) {
-    expect(Object.keys(report).sort()).toEqual([
-      'event_id',
-      'exception',
-      'level',
-      'platform',
-      'release',
-      'sdk',
-      'tags',
-      'timestamp',
-    ]);
+    expect(unlistedFieldsOf(report)).toEqual([]);
     expect(report.sdk.settings.infer_ip).toBe('never');
   }
   await eventually(() => expect(device().keychain.size).toBe(1));

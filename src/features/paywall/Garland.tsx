@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { GarmentDrawing } from '../../ui/drawings/GarmentDrawing';
@@ -24,7 +24,8 @@ export const Garland = memo(function Garland({ width }: { width: number }) {
   const { thread, page } = useColours();
   const spacing = Math.max(width / 5.2, TAG_WIDTH + 6);
   const lineY = (x: number) => 2 + SAG * (1 - ((2 * x) / width - 1) ** 2);
-  const places = TAGS.map((tag, index) => {
+  // Drawn a moment later, so that the tap is answered first.
+  const places = (useDeferredValue(true, false) ? TAGS : []).map((tag, index) => {
     const x = width / 2 + (index - 2) * spacing;
     return { ...tag, x, y: lineY(x), tilt: [5, 3, -1, -3, -5][index] };
   });

@@ -26,7 +26,7 @@ export const privacyText = defineText({
       },
       {
         title: 'Backups and sharing',
-        body: 'Phones include the app’s data in the system’s own backup (iCloud or Google) if you have that switched on. Cards, backups and lists that you export go only where you send them. “Delete all data” in Settings removes everything you made from this device.',
+        body: 'Phones include the app’s data in the system’s own backup (iCloud or Google) if you have that switched on. Google’s holds 25 MB, so not every photo may fit: a backup from Settings has them all. Cards, backups and lists that you export go only where you send them. “Delete all data” in Settings removes everything you made from this device.',
       },
     ],
   },
@@ -55,7 +55,7 @@ export const privacyText = defineText({
       },
       {
         title: 'Backups und Teilen',
-        body: 'Handys nehmen die Daten der App in das Backup des Systems auf (iCloud oder Google), wenn du es eingeschaltet hast. Karten, Backups und Listen, die du exportierst, gehen nur dorthin, wohin du sie schickst. „Alle Daten löschen“ in den Einstellungen entfernt alles, was du angelegt hast, von diesem Gerät.',
+        body: 'Handys nehmen die Daten der App in das Backup des Systems auf (iCloud oder Google), wenn du es eingeschaltet hast. Das von Google fasst 25 MB, also vielleicht nicht alle Fotos; ein Backup aus den Einstellungen enthält alle. Karten, Backups und Listen, die du exportierst, gehen nur dorthin, wohin du sie schickst. „Alle Daten löschen“ in den Einstellungen entfernt alles, was du angelegt hast, von diesem Gerät.',
       },
     ],
   },
@@ -84,7 +84,7 @@ export const privacyText = defineText({
       },
       {
         title: 'Sauvegardes et partage',
-        body: 'Les téléphones incluent les données de l’app dans la sauvegarde du système (iCloud ou Google) si vous l’avez activée. Les cartes, sauvegardes et listes que vous exportez ne vont que là où vous les envoyez. «\u00a0Supprimer toutes les données\u00a0», dans les Réglages, efface de cet appareil tout ce que vous avez créé.',
+        body: 'Les téléphones incluent les données de l’app dans la sauvegarde du système (iCloud ou Google) si vous l’avez activée. Celle de Google s’arrête à 25 Mo\u00a0: au-delà, faites une sauvegarde depuis les Réglages. Les cartes, sauvegardes et listes que vous exportez ne vont que là où vous les envoyez. «\u00a0Tout supprimer\u00a0», dans les Réglages, efface de cet appareil tout ce que vous avez créé.',
       },
     ],
   },
@@ -113,7 +113,7 @@ export const privacyText = defineText({
       },
       {
         title: 'Backup e condivisione',
-        body: 'I telefoni includono i dati dell’app nel backup di sistema (iCloud o Google), se lo hai attivato. Card, backup e liste che esporti vanno solo dove li mandi tu. «Elimina tutti i dati», nelle Impostazioni, rimuove da questo dispositivo tutto ciò che hai creato.',
+        body: 'I telefoni includono i dati dell’app nel backup di sistema (iCloud o Google), se lo hai attivato. Quello di Google si ferma a 25 MB: per un guardaroba più grande serve un backup dalle Impostazioni. Card, backup e liste che esporti vanno solo dove li mandi tu. «Elimina tutti i dati», nelle Impostazioni, rimuove da questo dispositivo tutto ciò che hai creato.',
       },
     ],
   },
