@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig, normalizePath, type Plugin, type Rolldown } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import app from './package.json' with { type: 'json' };
 
@@ -36,6 +36,24 @@ const worklets: Plugin = {
   },
 };
 
+/** One file for everything that each stage of start-up imports, in place of dozens of small ones. */
+function startUpStage(id: string, build: Rolldown.ChunkingContext): string | null {
+  if (stages.size === 0) {
+    for (const [entry, stage] of [
+      ['web/main.ts', 'boot'],
+      ['web/showApp.tsx', 'app'],
+    ] as const) {
+      const queue = new Set([normalizePath(resolve(entry))]);
+      for (const module of queue) {
+        if (!stages.has(module)) stages.set(module, stage);
+        for (const imported of build.getModuleInfo(module)?.importedIds ?? []) queue.add(imported);
+      }
+    }
+  }
+  return stages.get(id) ?? null;
+}
+const stages = new Map<string, string>();
+
 export default defineConfig(({ mode }) => ({
   root: 'web',
   plugins: [react(), worklets, serviceWorker],
@@ -63,6 +81,11 @@ export default defineConfig(({ mode }) => ({
     assetsInlineLimit: 0,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1000,
-    rolldownOptions: { moduleTypes, experimental: { lazyBarrel: true }, checks: { moduleLevelDirective: false } },
+    rolldownOptions: {
+      output: { codeSplitting: { includeDependenciesRecursively: false, groups: [{ name: startUpStage }] } },
+      moduleTypes,
+      experimental: { lazyBarrel: true },
+      checks: { moduleLevelDirective: false },
+    },
   },
 }));

@@ -20,7 +20,7 @@
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="./fonts.css" />
     <link rel="stylesheet" href="./page.css" />
-    <script type="module" src="./main.tsx"></script>
+    <script type="module" src="./main.ts"></script>
   </head>
   <body>
     <div id="root"></div>

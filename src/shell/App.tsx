@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../data/queryClient';
@@ -8,7 +8,7 @@ import { box } from '../ui/layout';
 import { DARK, LIGHT, Theme } from '../ui/theme';
 import { Navigator } from './Navigator';
 import { StartProblem } from './StartProblem';
-import { startUp, useStartUp } from './startUp';
+import { useStartUp } from './startUp';
 
 const NO_INSETS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
 
@@ -16,7 +16,6 @@ export function App(): ReactElement {
   const isDark = useColorScheme() === 'dark';
   const colours = isDark ? DARK : LIGHT;
   const stage = useStartUp(state => state.stage);
-  useEffect(() => void startUp(), []);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>

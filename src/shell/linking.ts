@@ -1,6 +1,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { Routes } from '../features/routes';
 import { HAS_ADDRESS_BAR } from '../platform/systemBack';
+import { SCREENS, TABS } from './screens';
 
 export const linking: LinkingOptions<Routes> = {
   enabled: HAS_ADDRESS_BAR,
@@ -42,3 +43,13 @@ export const linking: LinkingOptions<Routes> = {
     return { routes: [{ name: 'Home', params: tab && { tab } }, ...plan, top] };
   },
 };
+
+/** Fetches the code of the screens at an address while the database is still opening. */
+export async function preloadScreensAt(path: string): Promise<void> {
+  const lazy: Record<string, { preload: () => Promise<void> }> = { ...SCREENS, ...TABS };
+  const routes = linking.getStateFromPath?.(path, linking.config)?.routes ?? [];
+  // A screen that fails here is loaded again, and reported, when it is shown.
+  await Promise.allSettled(
+    routes.flatMap(({ name, params }) => lazy[(params as Routes['Home'])?.tab ?? name]?.preload() ?? []),
+  );
+}

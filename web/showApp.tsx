@@ -1,6 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/shell/App';
-import { keepForOffline } from './keepForOffline';
+import { preloadScreensAt } from '../src/shell/linking';
 
+void preloadScreensAt(location.pathname);
 createRoot(document.getElementById('root')!).render(<App />);
-keepForOffline();
