@@ -6,12 +6,16 @@ const BEST_FIRST: readonly Category[] = ['dress', 'top', 'bottom', 'shoes', 'out
 const THUMBNAIL_WIDTH = 120;
 const BACK_ROW_OVERLAP = 18;
 const FRONT_ROW_SCALE = 0.85;
+/** A little off the middle, so that the piece behind it shows. */
+const FRONT_ROW_CENTRE = 0.56;
 
-/** One of each category before a second of any, cut-outs before prints. */
+const isLong = (garment: Garment) => isClothing(garment) && garment.aspect < 0.7;
+
+/** One of each category before a second of any, cut-outs before prints and long pieces before short ones. */
 function mostVaried<G extends Garment>(garments: readonly G[]): G[] {
   const seen = new Map<Category, number>();
   return [...garments]
-    .sort((a, b) => Number(a.isPrint) - Number(b.isPrint))
+    .sort((a, b) => Number(a.isPrint) - Number(b.isPrint) || Number(isLong(b)) - Number(isLong(a)))
     .map(garment => {
       const round = seen.get(garment.category) ?? 0;
       seen.set(garment.category, round + 1);
@@ -57,7 +61,8 @@ export function layOutSpread<G extends Garment>(garments: readonly G[], frame: S
   const frontRow = [...small.slice(0, half), ...forward, ...small.slice(half)];
   const front = frontRow.map((each, index) => {
     const [width, height] = [each.width * FRONT_ROW_SCALE, each.height * FRONT_ROW_SCALE];
-    const centre = (edge + BACK_ROW_OVERLAP) * (0.5 + ((index - (frontRow.length - 1) / 2) * 0.8) / backCount);
+    const centre =
+      (edge + BACK_ROW_OVERLAP) * (FRONT_ROW_CENTRE + ((index - (frontRow.length - 1) / 2) * 0.8) / backCount);
     const tilt = (index % 2 === 0 ? -1 : 1) * tiltOf(each.garment);
     return {
       ...each,

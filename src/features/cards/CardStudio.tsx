@@ -30,7 +30,8 @@ interface Props {
 
 /** What the bars and the controls take of the screen's height. */
 const CONTROLS_HEIGHT = 352;
-const LEAST_PREVIEW = 300;
+const LEAST_PREVIEW = 260;
+const ROOM_FOR_ICONS = 340;
 
 export function CardStudio({ plan, dressed, slotId }: Props): ReactElement {
   const text = useText(cardsText);
@@ -70,7 +71,7 @@ export function CardStudio({ plan, dressed, slotId }: Props): ReactElement {
       onPress={() => choose({ [key]: !choices[key] })}
     />
   );
-  const actionStyle = !largeText && styles.action;
+  const hasIcons = width >= ROOM_FOR_ICONS;
 
   return (
     <>
@@ -114,18 +115,18 @@ export function CardStudio({ plan, dressed, slotId }: Props): ReactElement {
       <BottomBar>
         <Button
           kind="outline"
-          icon={Download}
+          icon={hasIcons ? Download : undefined}
           title={text.save}
           busy={turn?.action === 'save'}
           onPress={() => run('save')}
-          style={actionStyle}
+          style={!largeText && styles.save}
         />
         <Button
-          icon={Share}
+          icon={hasIcons ? Share : undefined}
           title={text.share}
           busy={turn?.action === 'share'}
           onPress={() => run('share')}
-          style={actionStyle}
+          style={!largeText && styles.share}
         />
       </BottomBar>
     </>
@@ -135,5 +136,6 @@ export function CardStudio({ plan, dressed, slotId }: Props): ReactElement {
 const styles = StyleSheet.create({
   body: { gap: 10, paddingTop: 0, paddingBottom: 0 },
   toggles: { justifyContent: 'center', marginTop: -6 },
-  action: { flexGrow: 1, flexShrink: 1 },
+  save: { flexGrow: 1, flexShrink: 1 },
+  share: { flexGrow: 2 },
 });
