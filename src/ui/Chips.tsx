@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceGroup } from './ChoiceGroup';
 import { Icon } from './Icon';
 import { box } from './layout';
 import { Text } from './Text';
@@ -48,12 +49,8 @@ interface Props<T> {
 
 /** One choice among several. */
 export function Chips<T>({ label, choices, value, onChange, scrollInset }: Props<T>): ReactElement {
-  const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={scrollInset === undefined ? box.wrap : [styles.line, { paddingHorizontal: scrollInset }]}
-    >
+  return (
+    <ChoiceGroup label={label} scrollInset={scrollInset}>
       {choices.map(choice => (
         <Chip
           key={String(choice.value)}
@@ -65,18 +62,7 @@ export function Chips<T>({ label, choices, value, onChange, scrollInset }: Props
           onPress={() => onChange(choice.value)}
         />
       ))}
-    </View>
-  );
-  if (scrollInset === undefined) return group;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
-      {group}
-    </ScrollView>
+    </ChoiceGroup>
   );
 }
 
@@ -98,6 +84,4 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
     borderRadius: 24,
   },
-  line: { flexDirection: 'row', gap: 6 },
-  scroller: { flexGrow: 0, flexShrink: 0 },
 });

@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type Colour, COLOURS } from '../../domain/wardrobe/garments';
 import { useText } from '../../i18n/locale';
 import { garmentText } from '../../i18n/texts/garments';
 import { pieceEditorText } from '../../i18n/texts/pieceEditor';
+import { ChoiceGroup } from '../../ui/ChoiceGroup';
 import { box } from '../../ui/layout';
 import { TARGET, useColours } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -38,27 +39,16 @@ const ColourChoice = memo(function ColourChoice({
 });
 
 export function ColourPicker({ value, onChange, colours = COLOURS, scrollInset }: Props): ReactElement {
-  const group = (
-    <View
-      role="radiogroup"
-      aria-label={useText(pieceEditorText).colour}
-      style={[styles.line, scrollInset === undefined ? styles.wrapping : { paddingHorizontal: scrollInset - RING }]}
+  return (
+    <ChoiceGroup
+      label={useText(pieceEditorText).colour}
+      scrollInset={scrollInset && scrollInset - RING}
+      style={[styles.close, !scrollInset && styles.wrapping]}
     >
       {colours.map(colour => (
         <ColourChoice key={colour} colour={colour} isChosen={colour === value} onChange={onChange} />
       ))}
-    </View>
-  );
-  if (scrollInset === undefined) return group;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
-      {group}
-    </ScrollView>
+    </ChoiceGroup>
   );
 }
 
@@ -67,7 +57,6 @@ const RING = 6;
 
 const styles = StyleSheet.create({
   target: { width: TARGET, height: TARGET, borderRadius: TARGET / 2, borderWidth: 2 },
-  line: { flexDirection: 'row', columnGap: 2 },
-  wrapping: { flexWrap: 'wrap', marginHorizontal: -RING, maxWidth: 7 * (TARGET + 2) + 2 * RING },
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  close: { columnGap: 2 },
+  wrapping: { marginHorizontal: -RING, maxWidth: 7 * (TARGET + 2) + 2 * RING },
 });
