@@ -34,7 +34,7 @@ export async function startGooglePlay() {
     server.post('/token', async (_request, reply) =>
       account.isRevoked
         ? reply.code(400).send({ error: 'invalid_grant' })
-        : { access_token: 'access', expires_in: 3600 },
+        : { access_token: 'access', expires_in: 1e8 },
     );
     server.get('/oauth2/v1/certs', async () => ({ push: keys.publicKey.export({ type: 'spki', format: 'pem' }) }));
     server.addHook('preHandler', async (request, reply) =>
