@@ -1,0 +1,27 @@
+import { button, inDays, openSampleTrip, pickDates, planMenu, sheet, slotTile } from './support/planSteps';
+import { expect, test } from './support/test';
+
+test('Trip check mends a look that the weather has overtaken, and today’s look leads on Plans', async ({ page }) => {
+  await page.route(/\/weather\//, route => route.abort());
+  await page.goto('/');
+  await openSampleTrip(page);
+  await expect(button(page, 'Trip check · 1 thing to look at')).toBeVisible();
+
+  await button(page.getByRole('group', { name: 'Weather' }), /Warm/)
+    .first()
+    .click();
+  await page.getByRole('radio', { name: 'Cold' }).click();
+  await button(page, 'Save').click();
+  await button(page, 'Trip check · 2 things to look at').click();
+  await button(sheet(page).getByRole('group', { name: '1 look is still missing' }), 'It’s fine').click();
+  await button(sheet(page), 'Add a layer').click();
+  await expect(slotTile(page, 'Day 1')).toHaveAccessibleName(/Breton top.*(jacket|coat|cardigan|blazer)/);
+  await expect(button(page, /^Trip check/)).toHaveCount(0);
+
+  await planMenu(page, 'Edit plan');
+  await pickDates(page, inDays(-1), inDays(2));
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await expect(button(page, /Today · day 2 of 4/).getByRole('img')).toHaveAccessibleName(/^Wrap dress, Denim jacket/);
+  await expect(page.getByText('Mild, Dry, your guess')).toBeVisible();
+});
