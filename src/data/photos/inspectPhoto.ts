@@ -1,5 +1,3 @@
-// image-meta needs TextDecoder, which phones lack.
-import 'fast-text-encoding';
 import { type ImageMeta, imageMeta } from 'image-meta';
 import { images } from '../../platform/images';
 import type { PickedFile } from '../../platform/Picture';
