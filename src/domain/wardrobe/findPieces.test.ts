@@ -50,3 +50,7 @@ test.each([
 test('the review holds only unseen guesses, doubtful ones first', () => {
   expect(ids(unreviewedPieces(pieces))).toBe('21');
 });
+
+test('samples come after the user’s own pieces, however new they are', () => {
+  expect(ids(sortPieces([aPiece('hat', { id: 's', isSample: true }), ...pieces], 'newest'))).toBe('3210s');
+});

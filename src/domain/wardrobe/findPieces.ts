@@ -19,7 +19,7 @@ function foldedName(piece: Piece): string {
 const rank = <T>(list: readonly T[], value: T | null) => (value === null ? list.length : list.indexOf(value));
 const compare = <T>(a: T, b: T) => (a < b ? -1 : a > b ? 1 : 0);
 
-/** Ties go to the newest. */
+/** Ties go to the user's own pieces, then to the newest. */
 export function sortPieces(
   pieces: Iterable<Piece>,
   order: PieceOrder,
@@ -34,7 +34,12 @@ export function sortPieces(
   }[order];
   return [...pieces]
     .map(piece => ({ piece, key: keyOf(piece) }))
-    .sort((a, b) => compare(a.key, b.key) || compare(b.piece.createdAt, a.piece.createdAt))
+    .sort(
+      (a, b) =>
+        compare(a.key, b.key) ||
+        compare(a.piece.isSample, b.piece.isSample) ||
+        compare(b.piece.createdAt, a.piece.createdAt),
+    )
     .map(({ piece }) => piece);
 }
 

@@ -13,6 +13,7 @@ import { EmptyWardrobe } from './home/EmptyWardrobe';
 import { ImportProgress } from './home/ImportProgress';
 import { SearchPanel } from './home/SearchPanel';
 import { SelectionHeader } from './home/SelectionHeader';
+import { useArrivals } from './home/useArrivals';
 import { useFoundPieces } from './home/useFoundPieces';
 import { type Selection, WardrobeGrid } from './home/WardrobeGrid';
 import { WardrobeHeader } from './home/WardrobeHeader';
@@ -44,15 +45,15 @@ export function WardrobeScreen(): ReactElement {
     narrow({ query: '', colour: null });
   }, [narrow]);
 
-  // A filter would hide new pieces as if they were lost. During an import only its start clears it.
-  const [known, setKnown] = useState({ size: all.size, isImporting });
-  if (known.size !== all.size || known.isImporting !== isImporting) {
-    setKnown({ size: all.size, isImporting });
-    if (isEmpty || (!known.isImporting && (isImporting || all.size > known.size))) {
-      setFilter(NO_FILTER);
-      setSearching(false);
-      setSelected(undefined);
-    }
+  const arrivals = useArrivals();
+  // A filter would hide new pieces as if they were lost.
+  const fresh = `${arrivals}/${isEmpty}`;
+  const [seen, setSeen] = useState(fresh);
+  if (seen !== fresh) {
+    setSeen(fresh);
+    setFilter(NO_FILTER);
+    setSearching(false);
+    setSelected(undefined);
   }
 
   useEffect(() => void rescuePhotos(null).then(addPhotos), []);
@@ -78,6 +79,7 @@ export function WardrobeScreen(): ReactElement {
           {gridMode !== 'unseen' && (
             <WardrobeGrid
               {...found}
+              view={`${found.view}/${arrivals}`}
               isSearching={isSearching}
               selected={gridMode === 'selecting' ? (selected ?? NONE) : undefined}
               onSelect={setSelected}
