@@ -30,7 +30,7 @@ export function Segmented<T>({ label, choices, value, onChange }: Props<T>): Rea
             role="radio"
             aria-checked={selected}
             onPress={() => onChange(choice.value)}
-            style={[styles.target, !stacked && styles.equal]}
+            style={[styles.target, !stacked && (choices.length > 2 ? styles.fitted : styles.equal)]}
           >
             <View style={[styles.thumb, selected && { backgroundColor: colours.raised }]}>
               <Text variant="small" font={selected ? 'semibold' : 'medium'} tone={selected ? 'ink' : 'muted'} centre>
@@ -48,6 +48,8 @@ const styles = StyleSheet.create({
   track: { borderRadius: 24 },
   row: { flexDirection: 'row' },
   equal: { flex: 1 },
+  // Among three, a long word needs more than its third.
+  fitted: { flexGrow: 1, flexShrink: 1 },
   target: { minHeight: TARGET, padding: 3, borderRadius: 24 },
   thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: 21, paddingHorizontal: 6 },
 });
