@@ -13,7 +13,7 @@ const KIT_GRAMS = {
     razor: 40,
     medication: 50,
   },
-  documents: { passport: 40, tickets: 10, wallet: 100, insurance: 5, keys: 60 },
+  documents: { passport: 40, tickets: 10, wallet: 100, insurance: 10, keys: 60 },
   electronics: { charger: 80, powerBank: 200, headphones: 60, adapter: 70 },
   beach: { sunscreen: 200, afterSun: 150, beachTowel: 400, waterBottle: 120, book: 300 },
   business: { laptop: 1400, laptopCharger: 250, notebook: 250, businessCards: 30 },

@@ -7,6 +7,7 @@ import { useText } from '../../i18n/locale';
 import { packingText } from '../../i18n/texts/packing';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
+import { useLayout } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { TARGET } from '../../ui/theme';
 import { Tick } from '../../ui/Tick';
@@ -31,11 +32,14 @@ interface Props extends ItemLine {
 
 export const ItemRow = memo(function ItemRow({ item, piece, name, title, detail, editing, onToggle, onEdit }: Props) {
   const editLabel = useText(packingText).editItem(name);
+  const { largeText } = useLayout();
   const edit = () => onEdit(item);
   const content = {
     title,
     detail,
-    start: <ItemPicture piece={piece} icon={PRESET_ICONS[item.preset as Preset]} name={name} />,
+    start: (piece || !largeText) && (
+      <ItemPicture piece={piece} icon={PRESET_ICONS[item.preset as Preset]} name={name} />
+    ),
     style: styles.row,
   };
   if (editing) return <Row {...content} label={editLabel} onPress={edit} end={<Icon of={Pencil} tone="thread" />} />;
