@@ -1,6 +1,5 @@
 // Most libraries run their own JavaScript over the fake native modules that `launch` installs.
 // These bind to native code in other ways, so the fake takes the place of the package.
-import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-iap', () => require('./native/store'));
