@@ -70,7 +70,7 @@ export default defineConfig(({ mode }) => ({
     ],
   },
   assetsInclude: ['**/*.onnx'],
-  worker: { format: 'es' },
+  worker: { format: 'es', rolldownOptions: { checks: { bundlerTimings: false } } },
   optimizeDeps: {
     exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
     rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [worklets] },
@@ -82,10 +82,15 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1000,
     rolldownOptions: {
-      output: { codeSplitting: { includeDependenciesRecursively: false, groups: [{ name: startUpStage }] } },
+      output: {
+        codeSplitting: {
+          includeDependenciesRecursively: false,
+          groups: [{ name: startUpStage, debugName: 'start-up' }],
+        },
+      },
       moduleTypes,
       experimental: { lazyBarrel: true },
-      checks: { moduleLevelDirective: false },
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
     },
   },
 }));
