@@ -1,27 +1,15 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { hostname } from 'node:os';
-import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { packageRoot } from '../packageRoot.ts';
+import { startSentryStandIn } from '../testing/startSentryStandIn.ts';
 import { startTestApp } from '../testing/startTestApp.ts';
 
 const INSTALL = '5f0c7a52-9d3e-4b1a-8c77-2e6f4d1b9a03';
 const SECRETS = ['Zermatt', 'Qwertzhofen', '46.0199', '7.7486', '203.0.113.9', 'paid-key', INSTALL, packageRoot];
 
-async function startSentryStandIn() {
-  const received = [];
-  const server = createServer(async (request, response) => {
-    received.push(`${JSON.stringify(request.headers)}\n${await text(request)}`);
-    response.end('{}');
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void server.close());
-  return { received, server, dsn: `http://key@127.0.0.1:${server.address().port}/1` };
-}
-
 test('what is logged and sent to Sentry holds no city, position, install id, address or key', async () => {
-  const { received, dsn } = await startSentryStandIn();
+  const { received, dsn, close } = await startSentryStandIn();
+  onTestFinished(close);
   const env = { SENTRY_DSN: dsn, OPEN_METEO_KEY: 'paid-key', LOG_LEVEL: 'debug', TRUST_PROXY: 'loopback' };
   const { app, logs, openMeteo } = await startTestApp({ env });
   app.get('/crash', request => {
@@ -64,8 +52,8 @@ test('what is logged and sent to Sentry holds no city, position, install id, add
 });
 
 test('a Sentry that cannot be reached changes nothing', async () => {
-  const { server, dsn } = await startSentryStandIn();
-  server.on('connection', socket => socket.destroy());
+  const { close, dsn } = await startSentryStandIn();
+  close();
   const { app, logs } = await startTestApp({ env: { SENTRY_DSN: dsn, LOG_LEVEL: 'warn' } });
   app.reportError(new Error('first'));
   await app.close();

@@ -106,9 +106,9 @@ test.each([
   expect(label(guessPlaces(index, { name, language: 'en', count: 5 })[0])).toBe(expected);
 });
 
-test('any text gives valid results, and no more than were asked for', () => {
+test('any text gives valid results, and no more than were asked for', async () => {
   const text = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fc.constantFrom(...`san ,'"%_(\0`) }));
-  fc.assert(
+  await fc.assert(
     fc.property(text, name => {
       for (const find of [searchPlaces, guessPlaces]) {
         const results = find(index, { name, language: 'de', count: 3 });
