@@ -68,6 +68,7 @@ export class Suitcase {
     let cost = item.rewearCost * item.uses + (tooMany > 0 ? tooMany * this.problem.overwearCost : 0);
     if (item.runningCost > 0) {
       const { neighbours } = wearer;
+      this.work += 2 + 2 * neighbours.length;
       for (let index = 0; index < neighbours.length; index++) {
         if (neighbours[index]!.outfit?.includes(item)) cost += item.runningCost;
       }

@@ -13,7 +13,7 @@ const BATCH = 40_000;
 
 /** Work is counted in steps, not time, so a seed gives the same answer on every device. */
 function workFor(needs: number): number {
-  return Math.min(12_000_000, 200_000 + 33_000 * needs ** 1.6);
+  return Math.min(12_000_000, 200_000 + 21_000 * needs ** 1.8);
 }
 
 /**

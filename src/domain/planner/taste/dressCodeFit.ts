@@ -88,7 +88,15 @@ const SOBER = new Set(['black', 'white', 'grey', 'beige', 'brown', 'navy', 'blue
 export function occasionFit({ category, type, colour }: Piece, setting: Setting): number {
   if (setting.atWedding && category === 'dress') return colour === 'white' ? OUT : colour === 'black' ? 200 : 0;
   if (!isTailored(setting)) return 0;
-  if (type === 'shirt') return colour === 'white' ? 0 : colour === 'blue' && !isFestive(setting) ? 0 : 250;
+  if (type === 'shirt')
+    return colour === 'white'
+      ? 0
+      : colour === 'blue' && !isFestive(setting)
+        ? 0
+        : colour === 'blue' || colour === 'pink'
+          ? 250
+          : 600;
+  if (type === 'dressShoes' && setting.dressCode === 'formal') return colour === 'black' ? 0 : 300;
   if (category === 'dress' && isFestive(setting)) return 0;
   return SOBER.has(colour) ? 0 : category === 'top' || category === 'dress' ? 80 : 250;
 }

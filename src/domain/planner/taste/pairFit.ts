@@ -67,7 +67,7 @@ function colourFit(a: Piece, b: Piece): number {
   const [roleA, roleB] = [roleOf(a), roleOf(b)];
   const isSmall = roleA === 'shoes' || roleB === 'shoes' || roleA === 'extra' || roleB === 'extra';
   if (a.colour === b.colour && a.colour !== 'multi') {
-    if (isSmall) return 0;
+    if (isSmall || roleA === roleB) return 0;
     const cost = isDenim(a) && isDenim(b) ? 900 : (ALL_OVER[a.colour] ?? 900);
     return (roleA === 'layer' || roleB === 'layer') && !isDenim(a) && !isDenim(b) ? cost >> 1 : cost;
   }

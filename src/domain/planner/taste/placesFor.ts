@@ -45,7 +45,7 @@ export function placesFor(setting: Setting, owns: { shoes: boolean; blazer: bool
   if (!isTailored(setting) || (!owns.blazer && !isFestive(setting))) return [withDress, [...separates, ...layers]];
 
   const jacketless =
-    setting.dressCode === 'formal' ? 2500 : isFestive(setting) ? 1400 : setting.body === 'hot' ? 0 : 500;
+    setting.dressCode === 'formal' ? 2500 : isFestive(setting) ? 1400 : setting.body === 'hot' ? 0 : 1000;
   const outermost = place(
     'layer',
     cold + jacketless,

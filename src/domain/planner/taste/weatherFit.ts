@@ -13,7 +13,7 @@ const OUT = NEVER;
 const BY_WARMTH: Record<Exclude<Role, 'extra'>, Record<Band, number[]>> = {
   top: {
     frost: [BEND, 1100,  150,    0,    0],
-    cold:  [1800,  400,    0,    0,  100],
+    cold:  [1800,  600,    0,    0,  100],
     cool:  [ 400,    0,    0,  100,  700],
     mild:  [   0,    0,  300, 1000, BEND],
     warm:  [   0,  150, 2000, BEND,  OUT],
@@ -58,6 +58,8 @@ function layerFit(layer: Piece, { air, wet }: Setting): number {
   const isKnit = layer.category !== 'outerwear';
   if (isKnit && air === 'frost') return BEND;
   if (layer.type === 'raincoat') return wet ? (air === 'hot' && !isBent(cost) ? 200 : cost) : cost + 600;
+  // A coat may be wool or a trench, which its type does not tell; a padded jacket is warm for certain.
+  if (layer.type === 'coat' && air === 'frost' && !wet) return cost + 200;
   return cost + (isKnit && air === 'cold' ? 1500 : 0) + (wet ? (isKnit ? 800 : 350) : 0);
 }
 
