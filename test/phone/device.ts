@@ -6,7 +6,10 @@ import { join } from 'node:path';
 export function newDevice() {
   const root = mkdtempSync(join(tmpdir(), 'phone-'));
   const folders = Object.fromEntries(
-    ['documents', 'caches', 'temporary', 'databases', 'photoLibrary'].map(name => [name, join(root, name)]),
+    ['documents', 'caches', 'temporary', 'databases', 'photoLibrary', 'downloads'].map(name => [
+      name,
+      join(root, name),
+    ]),
   );
   for (const folder of Object.values(folders)) mkdirSync(folder);
   return {

@@ -1,5 +1,6 @@
 import { device } from './device';
 import * as camera from './native/camera';
+import * as documents from './native/documents';
 import * as files from './native/files';
 import * as sqlite from './native/sqlite';
 import * as system from './native/system';
@@ -41,7 +42,7 @@ export async function launch() {
     findNodeHandle: camera.findNodeHandle,
   }));
   const { AppRegistry, Dimensions, NativeModules } = require('react-native');
-  Object.assign(NativeModules, camera, files, sqlite, system);
+  Object.assign(NativeModules, camera, documents, files, sqlite, system);
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
   const register = jest.spyOn(AppRegistry, 'registerComponent');
