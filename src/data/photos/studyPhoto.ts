@@ -2,6 +2,7 @@ import { findOutline, type Outline } from '../../domain/vision/findOutline';
 import { modelInput } from '../../domain/vision/modelInput';
 import type { Pixels } from '../../domain/vision/Pixels';
 import { type Guess, readGuess } from '../../domain/vision/readGuess';
+import { GARMENTS } from '../../domain/wardrobe/garments';
 import type { GarmentModel } from '../../platform/GarmentModel';
 import { loadModel } from '../../platform/model';
 
@@ -28,7 +29,10 @@ export async function studyPhoto(square: Pixels): Promise<{ guess: Guess; outlin
   try {
     const run = await (model ??= loadPatiently());
     const { mask, types, colours } = await run(modelInput(square));
-    return { guess: readGuess(types, colours), outline: findOutline(mask) };
+    const guess = readGuess(types, colours);
+    const outline = findOutline(mask, GARMENTS[guess.type].category === 'shoes' ? 'pair' : 'single');
+    // With no clear garment in the photo, the guesses deserve a second look too.
+    return { guess: outline?.clean ? guess : { ...guess, confidence: guess.confidence / 2 }, outline };
   } catch {
     return null;
   }

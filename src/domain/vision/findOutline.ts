@@ -14,14 +14,14 @@ export interface Outline {
 
 /** Log-odds from which the model counts as sure. */
 const SURE = 3;
-/** A second shoe stays; anything below this share of the largest part is clutter. */
-const SMALLEST_PART = 0.2;
+/** Anything below this share of the largest part is clutter. A second shoe can be half hidden. */
+const SMALLEST_PART = { single: 0.5, pair: 0.2 };
 /** Holes below this share of the garment are prints and buttons, not floor. */
-const SMALLEST_HOLE = 0.004;
+const SMALLEST_HOLE = { sure: 0.004, unsure: 0.03 };
 const SMALLEST_GARMENT = 0.02;
 const LARGEST_GARMENT = 0.95;
 /** A sure outline has a band of doubt about one cell wide. */
-const WIDEST_DOUBT = 2.6;
+const WIDEST_DOUBT = 2.2;
 
 function smooth(depths: Float32Array, side: number, step: number): Float32Array {
   return depths.map((depth, cell) => {
@@ -57,17 +57,19 @@ function measure(depths: Float32Array, side: number): { frame: Frame; area: numb
 }
 
 /** Tidies the model's square grid of log-odds into an outline, or null if there is nothing to cut out. */
-export function findOutline(logOdds: Float32Array): Outline | null {
+export function findOutline(logOdds: Float32Array, kind: 'single' | 'pair'): Outline | null {
   const side = Math.sqrt(logOdds.length);
   const rough = logOdds.map(value => clamp(value / SURE, -1, 1));
   const doubt = rough.reduce((sum, depth) => sum + 1 - Math.abs(depth), 0);
 
   const parts = regionsOf(side, cell => rough[cell]! > 0);
   const largest = parts[0]?.length ?? 0;
-  const clutter = parts.filter(part => part.length < largest * SMALLEST_PART);
+  const clutter = parts.filter(part => part.length < largest * SMALLEST_PART[kind]);
   for (const cell of clutter.flat()) rough[cell] = -1;
   const holes = regionsOf(side, cell => rough[cell]! <= 0).filter(
-    hole => hole.length < largest * SMALLEST_HOLE && !hole.some(cell => touchesRim(cell, side)),
+    hole =>
+      hole.length < largest * SMALLEST_HOLE[hole.some(cell => rough[cell] === -1) ? 'sure' : 'unsure'] &&
+      !hole.some(cell => touchesRim(cell, side)),
   );
   for (const cell of holes.flat()) rough[cell] = 1;
 
@@ -75,5 +77,6 @@ export function findOutline(logOdds: Float32Array): Outline | null {
   const { frame, area, edge } = measure(depths, side);
   const share = area / depths.length;
   if (share < SMALLEST_GARMENT || share > LARGEST_GARMENT) return null;
-  return { depths, side, frame, share, clean: doubt / edge < WIDEST_DOUBT && parts.length - clutter.length <= 2 };
+  const isWhole = parts.length - clutter.length <= (kind === 'pair' ? 2 : 1);
+  return { depths, side, frame, share, clean: isWhole && doubt / edge < WIDEST_DOUBT };
 }
