@@ -1,4 +1,4 @@
-import { entitlementResponse, type EntitlementResponse } from '../../../contract/billing';
+import { entitlementResponse, type EntitlementResponse, periodOf } from '../../../contract/billing';
 import type { Entitlement } from '../../domain/premium/standing';
 import { callBilling } from './callBilling';
 import { currentEntitlement, saveEntitlement } from './usePremium';
@@ -11,6 +11,7 @@ function toEntitlement({
   return {
     premium: Boolean(premium),
     productId: premium?.productId ?? null,
+    period: periodOf(premium?.productId) ?? null,
     expiresAt: premium?.expirationDate ?? null,
     store: premium?.store ?? null,
     renews: premium?.renews ?? false,

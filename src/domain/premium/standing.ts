@@ -4,6 +4,7 @@ import type { Instant } from '../model';
 export interface Entitlement {
   premium: boolean;
   productId: string | null;
+  period: 'yearly' | 'monthly' | null;
   /** Null means no end. */
   expiresAt: Instant | null;
   store: 'apple' | 'google' | 'test' | null;

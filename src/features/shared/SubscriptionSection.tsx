@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { periodOf } from '../../../contract/billing';
 import { useToday } from '../../data/clock';
 import { useLibrary } from '../../data/library';
 import { useEntitlement, useStanding } from '../../data/premium/usePremium';
@@ -31,8 +30,7 @@ function useStatus(): string {
   if (!entitlement || standing === 'free') return usage;
   if (standing === 'unconfirmed') return text.reconnect;
 
-  const { productId, expiresAt, renews, store } = entitlement;
-  const period = periodOf(productId);
+  const { period, expiresAt, renews, store } = entitlement;
   const end =
     expiresAt && (renews ? text.renewsOn : text.endsOn)(format.date(localDate(new Date(expiresAt)), 'withYear'));
   return [store === 'test' && text.test, period && text.period[period], end].filter(Boolean).join(' · ');
