@@ -35,3 +35,10 @@ body {
   outline: 2px solid var(--thread);
   outline-offset: 2px;
 }
+
+/* The navigator hides a covered screen with `display: none`, which throws its layout away. This keeps it for the way back. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}

@@ -1,6 +1,7 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { database } from './database/database';
 import { queryClient, STORED } from './queryClient';
+import { useStored } from './useStored';
 
 /** Small JSON values kept beside the library. Only `account` outlives "Delete all data". */
 export type Scope = 'settings' | 'draft' | 'weather' | 'account';
@@ -17,7 +18,8 @@ export const documentsQuery = queryOptions({
   ...STORED,
 });
 
-const current = (): Documents => queryClient.getQueryData(documentsQuery.queryKey) ?? new Map();
+const NONE: Documents = new Map();
+const current = (): Documents => queryClient.getQueryData(documentsQuery.queryKey) ?? NONE;
 
 function show(path: string, value: unknown): void {
   const next = new Map(current());
@@ -38,9 +40,11 @@ export function listDocuments(scope: Scope): [key: string, value: unknown][] {
 }
 
 export function useDocument<T>(scope: Scope, key: string): T | null {
-  const select = (documents: Documents) => (documents.get(pathOf(scope, key)) ?? null) as T | null;
-  return useQuery({ ...documentsQuery, select }, queryClient).data ?? null;
+  return useFromDocuments(() => readDocument<T>(scope, key));
 }
+
+/** Works a value out from any documents, again whenever one changes. */
+export const useFromDocuments = <T>(read: () => T): T => useStored('documents', current, read);
 
 /** Null removes the document. The value shows at once and stays until the app closes; the result says if it was stored. */
 export async function writeDocument(scope: Scope, key: string, value: unknown): Promise<boolean> {

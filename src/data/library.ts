@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { agreeOn, applyChange, type Change, changeBetween, EMPTY_LIBRARY } from '../domain/change';
 import type { Library, Plan, Stamp } from '../domain/model';
 import { newId } from '../platform/newId';
@@ -6,6 +6,7 @@ import { database } from './database/database';
 import { readLibrary } from './database/readLibrary';
 import { statementsBetween } from './database/statementsBetween';
 import { queryClient, STORED } from './queryClient';
+import { useStored } from './useStored';
 
 export const libraryQuery = queryOptions({ queryKey: ['library'], queryFn: () => readLibrary(database()), ...STORED });
 
@@ -15,7 +16,7 @@ export function currentLibrary(): Library {
 
 /** Renders again only when the selected value changes identity. */
 export function useLibrary<T>(select: (library: Library) => T): T {
-  return useQuery({ ...libraryQuery, select }, queryClient).data as T;
+  return useStored('library', currentLibrary, select);
 }
 
 export const usePieces = (): Library['pieces'] => useLibrary(library => library.pieces);

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
-import { knownPhotoAddress, photoAddress } from './photoFiles.web';
+import { knownPhotoAddress, photoAddress } from './photoAddresses.web';
 import type { PhotoImageProps } from './PhotoImageProps';
 
 /** A plain `img`, because react-native-web's Image shows nothing in its first frame. */
@@ -16,16 +16,14 @@ export function PhotoImage({
   const address = knownPhotoAddress(fileName) ?? (found?.fileName === fileName ? found.address : undefined);
   const reportMissing = useEffectEvent(() => onMissing?.());
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (address) return;
     let wanted = true;
-    void photoAddress(fileName)
-      .catch(() => null)
-      .then(made => {
-        if (!wanted) return;
-        if (made) setFound({ fileName, address: made });
-        else reportMissing();
-      });
+    void photoAddress(fileName).then(made => {
+      if (!wanted) return;
+      if (made) setFound({ fileName, address: made });
+      else reportMissing();
+    });
     return () => {
       wanted = false;
     };

@@ -1,36 +1,7 @@
+import { forgetAddress } from './photoAddresses.web';
+import { fileOf, folder, nullIfMissing } from './photoDirectory.web';
 import type { PhotoFolder } from './PhotoFolder';
 import { plainFileName } from './plainFileName';
-
-let opened: Promise<FileSystemDirectoryHandle> | undefined;
-const folder = () =>
-  (opened ??= navigator.storage.getDirectory().then(root => root.getDirectoryHandle('photos', { create: true })));
-
-function nullIfMissing(error: unknown): null {
-  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
-  throw error;
-}
-
-async function fileOf(name: string): Promise<File | null> {
-  const handle = (await folder()).getFileHandle(plainFileName(name));
-  return handle.then(found => found.getFile()).catch(nullIfMissing);
-}
-
-// Each address points at the file on disk and holds none of its bytes, so all of them can be kept.
-const addresses = new Map<string, string>();
-
-export const knownPhotoAddress = (name: string): string | undefined => addresses.get(name);
-
-export async function photoAddress(name: string): Promise<string | null> {
-  const file = await fileOf(name);
-  if (file && !addresses.has(name)) addresses.set(name, URL.createObjectURL(file));
-  return addresses.get(name) ?? null;
-}
-
-function forgetAddress(name: string): void {
-  const address = addresses.get(name);
-  if (address) URL.revokeObjectURL(address);
-  addresses.delete(name);
-}
 
 export const photoFiles: PhotoFolder = {
   async write(name, bytes) {

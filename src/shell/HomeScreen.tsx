@@ -6,6 +6,7 @@ import type { ScreenProps, Tab } from '../features/routes';
 import { onSystemBack } from '../platform/systemBack';
 import { box } from '../ui/layout';
 import { CrashBoundary } from './CrashBoundary';
+import { Paced } from './Paced';
 import { TABS } from './screens';
 import { TabBar } from './TabBar';
 
@@ -35,7 +36,9 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
     <View style={box.fill}>
       {visited.map(tab => (
         <View key={tab} aria-hidden={tab !== current} style={tab === current ? box.fill : styles.hidden}>
-          <TabContent tab={tab} />
+          <Paced isCovered={tab !== current}>
+            <TabContent tab={tab} />
+          </Paced>
         </View>
       ))}
       <TabBar current={current} onChange={tab => navigation.setParams({ tab })} />

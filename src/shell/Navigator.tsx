@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useSettings } from '../data/settings';
@@ -10,6 +10,7 @@ import { HomeScreen } from './HomeScreen';
 import { lastPlace, rememberPlace } from './lastPlace';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
+import { Paced } from './Paced';
 import { SCREENS } from './screens';
 import { startBackgroundWork } from './startBackgroundWork';
 import { UndoBar } from './UndoBar';
@@ -19,7 +20,15 @@ const Stack = createNativeStackNavigator<Routes>();
 // Pushed rather than presented as modals, so that sheets, toasts and pickers can show above them on iOS.
 const RISING: readonly string[] = ['PlanEditor', 'LookBuilder', 'PieceEditor', 'ShareCard', 'PlanForMe', 'Paywall'];
 
-const guarded = ({ children }: { children: ReactNode }) => <CrashBoundary>{children}</CrashBoundary>;
+function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Paced isCovered={!useIsFocused()}>
+      <CrashBoundary>{children}</CrashBoundary>
+    </Paced>
+  );
+}
+
+const framed = ({ children }: { children: ReactNode }) => <ScreenFrame>{children}</ScreenFrame>;
 const PAGE_TITLE = { formatter: () => 'Trip Outfit Planner' };
 
 export function Navigator(): ReactElement {
@@ -39,7 +48,7 @@ export function Navigator(): ReactElement {
       onStateChange={rememberPlace}
       documentTitle={PAGE_TITLE}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={framed}>
         <Stack.Screen name="Home" component={HomeScreen} />
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen

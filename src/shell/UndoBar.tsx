@@ -45,7 +45,7 @@ function Offer({ offer }: { offer: UndoOffer }): ReactElement | null {
         style={[
           box.spread,
           styles.bar,
-          { left: side, right: side, bottom: bottom + 84, backgroundColor: inverse.cloth },
+          { left: side, right: side, bottom: bottom + 124, backgroundColor: inverse.cloth },
         ]}
       >
         <Text variant="small" style={styles.message}>

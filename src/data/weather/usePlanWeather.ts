@@ -1,4 +1,4 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { type IsoDate, localDate } from '../../domain/dates';
 import type { Plan, Position } from '../../domain/model';
@@ -6,7 +6,7 @@ import { needsRefresh, type PlanDay, planWeather, type PlanWeather } from '../..
 import { reportError } from '../../platform/monitoring';
 import { useOnline } from '../../platform/online';
 import { useNow } from '../clock';
-import { documentsQuery, readDocument } from '../documents';
+import { readDocument, useFromDocuments } from '../documents';
 import { queryClient } from '../queryClient';
 import { storedWeather, weatherKey, type WeatherKind } from './storedWeather';
 
@@ -18,10 +18,7 @@ function weatherVersion(position: Position | null): string {
 /** The weather that is stored for a plan. It fetches nothing. */
 export function usePlanWeather({ startDate, endDate, stops, expectations }: Plan): PlanWeather {
   const now = useNow();
-  const version = useQuery(
-    { ...documentsQuery, select: () => stops.map(stop => weatherVersion(stop.position)).join() },
-    queryClient,
-  ).data;
+  const version = useFromDocuments(() => stops.map(stop => weatherVersion(stop.position)).join());
   return useMemo(
     () =>
       planWeather({ startDate, endDate, stops, expectations }, storedWeather, new Date(now), localDate(new Date(now))),

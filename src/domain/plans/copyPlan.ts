@@ -3,9 +3,12 @@ import type { Plan, Stamp } from '../model';
 import type { PlanForm } from './createPlan';
 import { type Dates, revisePlan } from './revisePlan';
 
-/** The same weekdays in the first week that is free of the plan and not in the past. */
-export function nextDatesFor({ startDate, endDate }: Dates, today: IsoDate): Dates {
-  const shift = 7 * Math.ceil(Math.max(daysBetween(startDate, endDate) + 1, daysBetween(startDate, today)) / 7);
+/** The same weekdays, next time they are clear of the plan and not past. A trip that has come round before keeps its rhythm. */
+export function nextDatesFor({ title, startDate, endDate }: Plan, today: IsoDate, plans: Iterable<Plan> = []): Dates {
+  const gaps = [...plans].filter(plan => plan.title === title).map(plan => daysBetween(plan.startDate, startDate));
+  const rhythm = gaps.filter(gap => gap > 0 && gap % 7 === 0).sort((a, b) => a - b)[0] ?? 7;
+  const shift =
+    rhythm * Math.ceil(Math.max(daysBetween(startDate, endDate) + 1, daysBetween(startDate, today)) / rhythm);
   return { startDate: addDays(startDate, shift), endDate: addDays(endDate, shift) };
 }
 

@@ -112,6 +112,8 @@ test('a copy has the looks and extras with nothing packed, and the original is u
   expect(copy.slots.map(slot => slot.lookId)).toEqual(ids);
   expect(copy.items).toMatchObject([{ text: 'Charger', packed: false }]);
   expect(june.items[0].packed).toBe(true);
+  const fortnightBefore = aPlan({ startDate: '2027-05-27', endDate: '2027-05-29' });
+  expect(nextDatesFor(june, '2027-06-01', [fortnightBefore, june]).startDate).toBe('2027-06-24');
   expect(nextDatesFor(june, '2027-07-02').startDate).toBe('2027-07-08');
 });
 

@@ -44,13 +44,16 @@ export function tripCheck(
 ): Finding[] {
   if (!isActive(plan, today)) return [];
   const ahead = plan.slots.filter(slot => slot.date >= today);
-  const empty = ahead.filter(slot => lookPieces(library, slot.lookId).length === 0);
+  const dressed = ahead.filter(slot => lookPieces(library, slot.lookId).length > 0);
+  // A day that is all dressed moments needs no look of its own.
+  const isCovered = (slot: Slot) => slot.kind === 'day' && dressed.filter(each => each.date === slot.date).length > 1;
+  const empty = ahead.filter(slot => !dressed.includes(slot) && !isCovered(slot));
   const findings: Finding[] = [];
 
   if (empty.length > 0 && planPieces(library, plan).length > 0) {
     findings.push({ kind: 'empty', key: `check/empty/${empty.map(slot => slot.date).join()}`, slots: empty });
   }
-  for (const slot of ahead.filter(each => !empty.includes(each))) {
+  for (const slot of dressed) {
     for (const hint of lookHints(lookPieces(library, slot.lookId), plan, slot, weather.get(slot.date))) {
       if (hint.kind !== 'umbrella')
         findings.push({ kind: 'unsuited', key: `check/${hint.kind}/${slot.id}/${slot.lookId}`, slot, hint });

@@ -2,9 +2,11 @@ import { Shirt, ThermometerSnowflake, ThermometerSun, Umbrella } from 'lucide-re
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hint } from '../../domain/looks/hints';
-import type { Slot } from '../../domain/model';
+import type { DressCode, Slot } from '../../domain/model';
 import { type DayWeather, slotTemperature } from '../../domain/weather/dayWeather';
+import { useFormat, useText } from '../../i18n/locale';
 import { hintWords } from '../../i18n/texts/hints';
+import { dressCodeText } from '../../i18n/texts/occasions';
 import { rainWords, temperatureWords } from '../../i18n/weatherWords';
 import { Icon } from '../../ui/Icon';
 import { box } from '../../ui/layout';
@@ -14,21 +16,22 @@ import { weatherIcon } from '../../ui/weatherIcons';
 
 const ICONS = { tooWarm: ThermometerSun, rainShoes: Umbrella, underdressed: Shirt };
 
-/** The slot's weather under the flat-lay. It turns amber when it has something to say about the look. */
-export function HintBar({
-  slot,
-  weather,
-  hints,
-}: {
+interface Props {
   slot: Slot;
+  dressCode: DressCode | null;
   weather: DayWeather | undefined;
   hints: Hint[];
-}): ReactElement {
+}
+
+/** The slot's weather under the flat-lay. It turns amber when it has something to say about the look. */
+export function HintBar({ slot, dressCode, weather, hints }: Props): ReactElement {
+  const format = useFormat();
+  const dressCodes = useText(dressCodeText);
   const colours = useColours();
   const tone = hints.length > 0 ? 'warning' : 'muted';
   const layer = hints.find(hint => hint.kind === 'layer');
   const umbrella = hints.find(hint => hint.kind === 'umbrella');
-  const rain = weather && rainWords(weather);
+  const rain = weather && (umbrella || hints.length === 0) && rainWords(weather);
 
   return (
     <View
@@ -66,6 +69,14 @@ export function HintBar({
               </Text>
             </View>
           )}
+        </View>
+      )}
+      {dressCode && !hints.some(hint => hint.kind === 'underdressed') && (
+        <View style={styles.part}>
+          <Icon of={Shirt} size={17} tone={tone} />
+          <Text variant="small" tone={tone} style={box.shrink}>
+            {[dressCodes[dressCode], slot.time && format.time(slot.time)].filter(Boolean).join(' · ')}
+          </Text>
         </View>
       )}
       {hints.map(

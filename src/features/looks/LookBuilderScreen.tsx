@@ -6,6 +6,7 @@ import { usePlanWeather, useWeatherRefresh } from '../../data/weather/usePlanWea
 import { lookHints } from '../../domain/looks/hints';
 import { planPieces } from '../../domain/looks/lookPieces';
 import type { Plan, Slot } from '../../domain/model';
+import { dressCodeOf } from '../../domain/plans/dressCode';
 import { stopOn } from '../../domain/plans/stops';
 import { CATEGORIES, type Category } from '../../domain/wardrobe/garments';
 import { useFormat, useText } from '../../i18n/locale';
@@ -57,6 +58,9 @@ function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
     return (category ? [category] : CATEGORIES).flatMap(each => ordered.filter(piece => piece.category === each));
   }, [wardrobe, category, inPlan]);
   const selected = useMemo(() => new Set(draft.value.pieceIds), [draft.value.pieceIds]);
+  const code = dressCodeOf(plan, slot);
+  // An ordinary day needs no word on its dress code.
+  const dressCode = code === 'casual' && slot.time === null ? null : code;
   const hints = lookHints(pieces, plan, slot, weather);
 
   async function suggest() {
@@ -80,7 +84,11 @@ function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
         height={Math.round(sideBySide ? stageWidth * 1.15 : Math.min(Math.max(height * 0.34, 210), 380))}
         onName={name => draft.update({ name })}
         onRemove={toggle}
-        hintBar={(weather || hints.length > 0) && <HintBar slot={slot} weather={weather} hints={hints} />}
+        hintBar={
+          (weather || hints.length > 0 || dressCode) && (
+            <HintBar dressCode={dressCode} slot={slot} weather={weather} hints={hints} />
+          )
+        }
       />
       {nameError && (
         <Text role="alert" variant="small" tone="danger">
@@ -116,6 +124,7 @@ function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
           {!scrollsAway && chips}
           <PieceGrid
             pieces={choices}
+            view={category}
             width={sideBySide ? width - stageWidth - gridSide : width}
             side={gridSide}
             selected={selected}

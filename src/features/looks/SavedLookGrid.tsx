@@ -7,6 +7,7 @@ import type { Look } from '../../domain/model';
 import { useText } from '../../i18n/locale';
 import { commonText } from '../../i18n/texts/common';
 import { looksText } from '../../i18n/texts/looks';
+import { LIST_WINDOW } from '../../platform/listWindow';
 import { EmptyState } from '../../ui/EmptyState';
 import { columnsOf } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -65,7 +66,7 @@ export function SavedLookGrid({ looks, width, side, onPress }: Props): ReactElem
       key={count}
       initialNumToRender={3}
       maxToRenderPerBatch={1}
-      windowSize={3}
+      windowSize={LIST_WINDOW}
       columnWrapperStyle={styles.row}
       data={sorted}
       numColumns={count}

@@ -11,6 +11,7 @@ import { stopOn } from '../../domain/plans/stops';
 import { useText } from '../../i18n/locale';
 import { slotNameText } from '../../i18n/texts/occasions';
 import { planDetailText } from '../../i18n/texts/planDetail';
+import { LIST_WINDOW } from '../../platform/listWindow';
 import { Button } from '../../ui/Button';
 import { box, columnsOf, useLayout } from '../../ui/layout';
 import { BottomBar, Screen } from '../../ui/Screen';
@@ -80,7 +81,7 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
         numColumns={count}
         initialNumToRender={Math.ceil((height - 380) / (size + 40))}
         maxToRenderPerBatch={1}
-        windowSize={3}
+        windowSize={LIST_WINDOW}
         keyExtractor={slot => slot.id}
         columnWrapperStyle={{ gap: GAP, paddingHorizontal: side }}
         ListHeaderComponent={header}

@@ -31,7 +31,7 @@ import { StopsField } from './editor/StopsField';
 import { useDeletePlan } from './useDeletePlan';
 
 function firstDraft(plan: Plan | undefined, original: Plan | undefined): PlanDraft {
-  if (original) return withDates(draftOf(original), nextDatesFor(original, today()));
+  if (original) return withDates(draftOf(original), nextDatesFor(original, today(), currentLibrary().plans.values()));
   return plan ? draftOf(plan) : BLANK_DRAFT;
 }
 

@@ -9,6 +9,7 @@ import { orderPlans } from '../../domain/plans/planOrder';
 import { useText } from '../../i18n/locale';
 import { commonText } from '../../i18n/texts/common';
 import { plansText } from '../../i18n/texts/plans';
+import { LIST_WINDOW } from '../../platform/listWindow';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { box, useLayout } from '../../ui/layout';
@@ -77,7 +78,7 @@ export function PlansScreen(): ReactElement {
         data={rows}
         initialNumToRender={5}
         maxToRenderPerBatch={2}
-        windowSize={3}
+        windowSize={LIST_WINDOW}
         // The large tag's thread reaches up into the header.
         removeClippedSubviews={false}
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}

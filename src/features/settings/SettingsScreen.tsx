@@ -13,7 +13,7 @@ import { showToast } from '../../platform/toast';
 import { Chips } from '../../ui/Chips';
 import { Labelled } from '../../ui/Field';
 import { Icon } from '../../ui/Icon';
-import { box } from '../../ui/layout';
+import { box, useLayout } from '../../ui/layout';
 import { TabHeader } from '../../ui/NavBar';
 import { Row } from '../../ui/Row';
 import { Body, Screen } from '../../ui/Screen';
@@ -33,6 +33,7 @@ export function SettingsScreen(): ReactElement {
   const settings = useSettings();
   const samples = useSamples();
   const [deletes, setDeletes] = useState(false);
+  const { largeText } = useLayout();
   const onward = <Icon of={ChevronRight} size={18} tone="muted" />;
 
   async function change(changed: Partial<Settings>) {
@@ -44,8 +45,8 @@ export function SettingsScreen(): ReactElement {
       <TabHeader title={common.settings} />
       <Body>
         <SubscriptionSection />
-        <View style={[box.row, { gap: 16, alignItems: 'flex-end' }]}>
-          <View style={box.fill}>
+        <View style={largeText ? box.form : [box.row, { gap: 16 }]}>
+          <View style={!largeText && box.fill}>
             <Labelled label={text.temperature}>
               <Segmented<Settings['unit']>
                 label={text.temperature}
@@ -58,7 +59,7 @@ export function SettingsScreen(): ReactElement {
               />
             </Labelled>
           </View>
-          <View style={box.fill}>
+          <View style={!largeText && box.fill}>
             <Labelled label={text.weight}>
               <Segmented<Settings['weightUnit']>
                 label={text.weight}

@@ -52,6 +52,7 @@ export function SparesSheet({ plan, wardrobe, onShow }: SheetProps): ReactElemen
     >
       <CategoryChips value={category} onChange={setCategory} side={GUTTER} />
       <PieceGrid
+        view={category}
         pieces={pieces}
         width={useSheetWidth()}
         side={GUTTER}

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { ArrowUpDown, CopyPlus, Ellipsis, Feather, Pencil, Trash2 } from 'lucide-react-native';
+import { ArrowUpDown, CopyPlus, Ellipsis, Feather, Pencil, Trash2, Weight } from 'lucide-react-native';
 import { type ReactElement, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,6 +43,7 @@ export function PlanBar({ plan, isDressed }: { plan: Plan; isDressed: boolean })
               title: text.arrange,
               onPress: () => navigation.navigate('Arrange', { planId }),
             },
+            { icon: Weight, title: text.bag, onPress: () => navigation.navigate('Packing', { planId, open: 'bag' }) },
             isDressed && {
               icon: Feather,
               title: text.lighten,

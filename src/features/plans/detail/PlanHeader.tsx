@@ -28,8 +28,9 @@ export function PlanHeader({ plan, weather, looks, pieces }: Props): ReactElemen
   const { width, side } = useLayout('wide');
   const colour = TAG_COLOURS[plan.occasion];
   const full = width + 2 * side;
-  // The strip names the places, where there is one.
-  const place = weather.byDate.size === 0 && placeNames(plan).join(', ');
+  const places = placeNames(plan);
+  // The strip names the places too, but only the first two are sure to be in view.
+  const place = (weather.byDate.size === 0 || places.length > 2) && places.join(', ');
   const facts = [
     plan.isSample && common.sample,
     format.range(plan.startDate, plan.endDate),

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWeatherRefresh } from '../../../data/weather/usePlanWeather';
 import type { IsoDate } from '../../../domain/dates';
 import type { PlanWeather as Weather } from '../../../domain/weather/planWeather';
-import { useText } from '../../../i18n/locale';
+import { useFormat, useText } from '../../../i18n/locale';
 import { weatherText } from '../../../i18n/texts/weather';
 import { Button } from '../../../ui/Button';
 import { box } from '../../../ui/layout';
@@ -17,6 +17,7 @@ import { WeatherStrip } from './WeatherStrip';
 /** The weather strip, and what there is to say where it has gaps. */
 export const PlanWeather = memo(function PlanWeather({ planId, weather }: { planId: string; weather: Weather }) {
   const text = useText(weatherText);
+  const format = useFormat();
   const navigation = useNavigation();
   const refresh = useWeatherRefresh(weather);
   const [expecting, setExpecting] = useState<IsoDate | null>(null);
@@ -27,10 +28,11 @@ export const PlanWeather = memo(function PlanWeather({ planId, weather }: { plan
   const isKnown = weather.byDate.size > 0;
   const lacksPlace = days.find(day => day.reach === 'noPlace' && !day.weather);
   const isLoading = refresh === 'loading' && !isKnown;
+  const far = days.find(day => day.reach === 'beyond');
   const notes = [
     isLoading && text.loading,
     refresh === 'failed' && text.unavailable,
-    days.some(day => day.reach === 'beyond') && text.notYet,
+    far && (far === first ? text.notYet : `${format.range(far.date, days.at(-1)?.date ?? far.date)}: ${text.notYet}`),
   ].filter(Boolean);
 
   return (
