@@ -2,7 +2,7 @@ import type { DressCode, Piece } from '../model';
 import type { Looks } from './acceptLooks';
 import { type Flaw, reviewLook } from './reviewLook';
 import type { Bend } from './taste/bends';
-import type { Band } from './taste/settingOf';
+import { type Band, isCold, isTailored } from './taste/settingOf';
 import { type Outing, packedIds, type Trip, wearing } from './Trip';
 import { weighLooks } from './weighLooks';
 import { type Missing, whatIsMissing } from './whatIsMissing';
@@ -32,17 +32,13 @@ function reasonsFor({ setting, pieces }: Outing, flaws: Flaw[], earlier: readonl
   const hasLayer = pieces.some(piece => piece.isLayer);
   const isForLater =
     hasLayer && !setting.wet && (setting.coldNight || (setting.evening && setting.air !== setting.body));
-  const weather = !setting.known
-    ? 'assumedMild'
-    : isForLater
-      ? 'layerForLater'
-      : setting.evening
-        ? setting.body
-        : setting.air;
+  const weather = !setting.known ? 'assumedMild' : isForLater ? 'layerForLater' : setting.air;
+  // A suit is not chosen for the warmth, and should not claim to be.
+  const isForWeather = !isTailored(setting) || isForLater || isCold(setting.air);
   const reasons: (Reason | false)[] = [
     setting.dressCode !== 'casual' && keeps('dressCode') && setting.dressCode,
     setting.wet && keeps('rainShoes', 'noShoes') && 'rain',
-    keeps('weather', 'noLayer') && weather,
+    isForWeather && keeps('weather', 'noLayer') && weather,
     flaws.length === 0 && pieces.every(piece => earlier.some(other => other.pieces.includes(piece))) && 'nothingNew',
   ];
   return reasons.filter(reason => reason !== false).slice(0, 2);

@@ -16,8 +16,9 @@ export function mendLook(
   const old = outing?.pieces.find(piece => piece.id === withoutPieceId) ?? null;
   if (!outing || (withoutPieceId !== null && !old)) return null;
   const alternatives = alternativesFor(trip, outing, old);
-  // In the cold, a jacket that is too thin is better than none.
+  // In the cold, a jacket that is too thin or no good match is better than none.
   const best =
-    alternatives.find(each => each.bend === null) ?? alternatives.find(each => !old && each.bend === 'weather');
+    alternatives.find(each => each.bend === null) ??
+    alternatives.find(each => !old && (each.bend === 'weather' || each.bend === 'mismatch'));
   return best?.pieces.map(piece => piece.id) ?? null;
 }

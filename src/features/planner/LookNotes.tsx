@@ -13,9 +13,11 @@ export function LookNotes({ look, variant }: { look: DescribedLook; variant: 'ca
   });
   return (
     <>
-      {look.reasons.length > 0 && (
-        <Text variant={variant}>{look.reasons.map(reason => text.reason[reason]).join(' · ')}</Text>
-      )}
+      {look.reasons.map(reason => (
+        <Text key={reason} variant={variant}>
+          {text.reason[reason]}
+        </Text>
+      ))}
       {bends.map(line => (
         <Text key={line} variant={variant} tone="warning" font="medium">
           {line}

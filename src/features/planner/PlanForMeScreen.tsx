@@ -1,41 +1,38 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Shuffle } from 'lucide-react-native';
-import { type ReactElement, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { usePlan } from '../../data/library';
 import type { Pin, Plan } from '../../domain/model';
 import { acceptLooks } from '../../domain/planner/acceptLooks';
+import type { DescribedLook } from '../../domain/planner/describeLooks';
 import { wearing } from '../../domain/planner/Trip';
 import { useText } from '../../i18n/locale';
 import { slotNameText } from '../../i18n/texts/occasions';
 import { planDetailText } from '../../i18n/texts/planDetail';
 import { plannerText } from '../../i18n/texts/planner';
 import { Button } from '../../ui/Button';
-import { columnsOf, useLayout } from '../../ui/layout';
+import { useLayout } from '../../ui/layout';
 import { NavBar } from '../../ui/NavBar';
 import { BottomBar, Screen } from '../../ui/Screen';
 import type { ScreenProps } from '../routes';
 import { Gone } from '../shared/Gone';
 import { saveChange } from '../shared/saveChange';
 import { useOnce } from '../shared/useOnce';
-import { WeatherCredit } from '../shared/WeatherCredit';
 import { NothingToPlan } from './NothingToPlan';
 import { PinSheet } from './PinSheet';
 import { ProposalHeader } from './ProposalHeader';
-import { ProposedTile } from './ProposedTile';
+import { ProposedLooks } from './ProposedLooks';
 import { SwapSheet } from './SwapSheet';
 import { useProposal } from './useProposal';
 import { useTrip } from './useTrip';
-
-const GAP = 12;
 
 function PlanForMe({ plan }: { plan: Plan }): ReactElement {
   const text = useText(plannerText);
   const title = useText(planDetailText).planForMe;
   const nameOf = useText(slotNameText);
   const navigation = useNavigation();
-  const { width, side, height, largeText } = useLayout('wide');
-  const { count, size } = columnsOf(width, largeText ? 320 : 200, GAP, largeText ? 1 : 2);
+  const { width } = useLayout();
   const { trip, weather } = useTrip(plan);
   const [accepting, setAccepting] = useState(false);
   const [pinRule, setPinRule] = useState<Pin['rule'] | null>(null);
@@ -46,6 +43,10 @@ function PlanForMe({ plan }: { plan: Plan }): ReactElement {
   const looks = shown?.proposal.looks ?? [];
   const openLook = looks.find(look => look.outing.slot.id === openSlotId);
   const once = useOnce();
+  const open = useCallback(
+    (look: DescribedLook) => (look.missing ? navigation.navigate('AddBasics') : setOpenSlotId(look.outing.slot.id)),
+    [navigation],
+  );
 
   const accept = () =>
     once(async () => {
@@ -71,41 +72,12 @@ function PlanForMe({ plan }: { plan: Plan }): ReactElement {
   return (
     <Screen>
       {bar}
-      <FlatList
-        key={count}
-        data={looks}
-        extraData={state.locked}
-        numColumns={count}
-        initialNumToRender={Math.ceil((height - 320) / (size + 60))}
-        maxToRenderPerBatch={1}
-        windowSize={2}
-        keyExtractor={look => look.outing.slot.id}
-        columnWrapperStyle={count > 1 && { gap: GAP, paddingHorizontal: side }}
-        ListHeaderComponent={<ProposalHeader plan={plan} state={state} onPins={setPinRule} />}
-        ListFooterComponent={
-          <View style={{ paddingHorizontal: side }}>
-            {[...weather.values()].some(day => day.source !== 'expected') && <WeatherCredit />}
-          </View>
-        }
-        renderItem={({
-          item: look,
-          item: {
-            outing: { slot },
-          },
-        }) => (
-          <View style={count === 1 && { paddingHorizontal: side }}>
-            <ProposedTile
-              look={look}
-              name={nameOf(plan, slot)}
-              weather={weather.get(slot.date)}
-              width={size}
-              locked={state.locked.has(slot.id)}
-              onOpen={() => setOpenSlotId(slot.id)}
-              onLock={() => state.toggleLock(slot.id)}
-              onAddPieces={() => navigation.navigate('AddBasics')}
-            />
-          </View>
-        )}
+      <ProposedLooks
+        plan={plan}
+        weather={weather}
+        state={state}
+        header={<ProposalHeader plan={plan} state={state} onPins={setPinRule} />}
+        onOpen={open}
       />
       <BottomBar line>
         <Button

@@ -10,7 +10,7 @@ import { useFormat, useText } from '../../i18n/locale';
 import { commonText } from '../../i18n/texts/common';
 import { plannerText } from '../../i18n/texts/planner';
 import { Button } from '../../ui/Button';
-import { box, useLayout } from '../../ui/layout';
+import { box } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Segmented } from '../../ui/Segmented';
 import { Text } from '../../ui/Text';
@@ -29,7 +29,6 @@ export function ProposalHeader({ plan, state, onPins }: Props): ReactElement {
   const text = useText(plannerText);
   const common = useText(commonText);
   const format = useFormat();
-  const { side } = useLayout('wide');
   const proposal = state.shown?.proposal;
   const limit = plan.bagLimitGrams;
   const weight = proposal && format.weight(proposal.grams);
@@ -43,7 +42,7 @@ export function ProposalHeader({ plan, state, onPins }: Props): ReactElement {
     );
 
   return (
-    <View style={[styles.header, { paddingHorizontal: side }]}>
+    <View style={styles.header}>
       <View aria-live="polite" aria-busy={state.working} style={styles.summary}>
         <Title variant="title" level={2} style={box.shrink}>
           {proposal ? common.looksFromPieces(proposal.dressed, proposal.pieces.length) : text.working}
@@ -74,13 +73,12 @@ export function ProposalHeader({ plan, state, onPins }: Props): ReactElement {
           ))}
         </View>
         <View style={box.stack}>
-          {over > 0 && <Notice warning icon={Weight} text={text.overLimit(format.weight(over))} />}
-          {wash && (
+          {(over > 0 || wash) && (
             <Notice
               warning
-              icon={WashingMachine}
-              text={text.runsOut}
-              action={{ title: text.washEvery(wash.every), onPress: addWashDays }}
+              icon={over > 0 ? Weight : WashingMachine}
+              text={over > 0 ? text.overLimit(format.weight(over)) : text.runsOut}
+              action={wash ? { title: text.washEvery(wash.every), onPress: addWashDays } : undefined}
             />
           )}
           {proposal?.looks.some(look => !look.isOwn && !look.outing.setting.known) && (

@@ -1,5 +1,5 @@
 import { Lock, LockOpen } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DescribedLook } from '../../domain/planner/describeLooks';
 import { type DayWeather, slotTemperature } from '../../domain/weather/dayWeather';
@@ -22,12 +22,11 @@ interface Props {
   weather: DayWeather | undefined;
   width: number;
   locked: boolean;
-  onOpen: () => void;
-  onLock: () => void;
-  onAddPieces: () => void;
+  onOpen: (look: DescribedLook) => void;
+  onLock: (slotId: string, isLocked: boolean) => void;
 }
 
-export function ProposedTile({ look, name, weather, width, locked, onOpen, onLock, onAddPieces }: Props): ReactElement {
+export const ProposedTile = memo(function ProposedTile({ look, name, weather, width, locked, onOpen, onLock }: Props) {
   const text = useText(plannerText);
   const format = useFormat();
   const { slot, pieces, setting } = look.outing;
@@ -43,7 +42,7 @@ export function ProposedTile({ look, name, weather, width, locked, onOpen, onLoc
           {tile}
         </View>
       ) : (
-        <Touchable label={label} onPress={look.missing ? onAddPieces : onOpen} style={styles.picture}>
+        <Touchable label={label} onPress={() => onOpen(look)} style={styles.picture}>
           {tile}
         </Touchable>
       )}
@@ -70,7 +69,7 @@ export function ProposedTile({ look, name, weather, width, locked, onOpen, onLoc
             role="checkbox"
             aria-checked={locked}
             label={text.lock(name)}
-            onPress={onLock}
+            onPress={() => onLock(slot.id, !locked)}
             style={[box.centre, styles.lock]}
           >
             {locked ? (
@@ -87,7 +86,7 @@ export function ProposedTile({ look, name, weather, width, locked, onOpen, onLoc
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   slot: { marginBottom: 16 },

@@ -56,5 +56,5 @@ export function SwapRow({
 const styles = StyleSheet.create({
   row: { gap: 8, paddingVertical: 16, borderTopWidth: 1 },
   wraps: { flexWrap: 'wrap' },
-  action: { alignItems: 'flex-end' },
+  action: { alignItems: 'flex-end', marginLeft: 'auto' },
 });

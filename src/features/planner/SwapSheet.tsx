@@ -44,15 +44,18 @@ function Alternatives({ trip, look, old, onSwap, onClose }: Omit<Props, 'name'> 
     void saveChange(editPlan(trip.plan.id, togglePin(old.id, rule)));
   }
   const pins = (
-    <View style={[box.wrap, styles.pins]}>
-      <Chip
-        role="checkbox"
-        icon={PinIcon}
-        title={text.bring}
-        selected={pinned(trip.plan, 'bring').includes(old.id)}
-        onPress={() => pin('bring')}
-      />
-      <Chip icon={House} title={text.leave} onPress={() => pin('leave')} />
+    <View style={styles.pins}>
+      <View style={box.wrap}>
+        <Chip
+          role="checkbox"
+          icon={PinIcon}
+          title={text.bring}
+          selected={pinned(trip.plan, 'bring').includes(old.id)}
+          onPress={() => pin('bring')}
+        />
+        <Chip icon={House} title={text.leave} onPress={() => pin('leave')} />
+      </View>
+      {alternatives.length > 0 && <Text font="semibold">{text.swapFor}</Text>}
     </View>
   );
   return (
@@ -77,7 +80,7 @@ export function SwapSheet({ name, ...props }: Props): ReactElement {
   const [old, setOld] = useState<Piece | null>(null);
   if (old && props.look.outing.pieces.includes(old)) {
     return (
-      <Sheet tall title={text.insteadOf(old.name)} onClose={() => setOld(null)}>
+      <Sheet tall title={old.name} onClose={() => setOld(null)}>
         <Alternatives old={old} {...props} />
       </Sheet>
     );
@@ -105,4 +108,4 @@ export function SwapSheet({ name, ...props }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ pins: { paddingBottom: 8 } });
+const styles = StyleSheet.create({ pins: { gap: 12, paddingBottom: 8 } });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { startTransition, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { Piece } from '../../domain/model';
 import type { Looks } from '../../domain/planner/acceptLooks';
 import { describeLooks, type Proposal } from '../../domain/planner/describeLooks';
@@ -30,7 +30,7 @@ export interface ProposalState {
   locked: ReadonlySet<string>;
   setVariety: (variety: Variety) => void;
   tryAnother: () => void;
-  toggleLock: (slotId: string) => void;
+  setLock: (slotId: string, isLocked: boolean) => void;
   /** Changes one look, and locks it. */
   replace: (slotId: string, pieces: readonly Piece[]) => void;
 }
@@ -41,22 +41,29 @@ export function useProposal(trip: Trip, paused: boolean): ProposalState {
   const [answered, setAnswered] = useState<Answered | null>(null);
   const [locked, setLocked] = useState<ReadonlySet<string>>(new Set());
   const [failure, setFailure] = useState<Error | null>(null);
+  const isSearching = useRef(false);
   const working = !paused && !(answered?.isFinal && answered.trip === trip && answered.asked === asked);
 
   // A lock gives way when one of its pieces is left at home.
-  const keptLooks = useEffectEvent((): Looks => {
+  const keptLooks = useEffectEvent((): { kept: Looks; lost: string[] } => {
     const canKeep = (pieces: readonly Piece[]) => pieces.every(piece => trip.choices.includes(piece));
-    return new Map([...(answered?.looks ?? [])].filter(([slotId, pieces]) => locked.has(slotId) && canKeep(pieces)));
+    const kept = new Map(
+      [...(answered?.looks ?? [])].filter(([slotId, pieces]) => locked.has(slotId) && canKeep(pieces)),
+    );
+    return { kept, lost: [...locked].filter(slotId => !kept.has(slotId)) };
   });
 
   useEffect(() => {
     if (!working) return;
     const control = new AbortController();
-    const kept = keptLooks();
-    const show = (looks: Looks, isFinal: boolean) => {
-      setAnswered({ trip, asked, looks, isFinal });
-      setLocked(ids => (ids.size === kept.size ? ids : new Set(kept.keys())));
-    };
+    const { kept, lost } = keptLooks();
+    isSearching.current = true;
+    // As a transition, drawing the looks gives way to taps.
+    const show = (looks: Looks, isFinal: boolean) =>
+      startTransition(() => {
+        setAnswered({ trip, asked, looks, isFinal });
+        if (lost.length > 0) setLocked(ids => new Set([...ids].filter(slotId => !lost.includes(slotId))));
+      });
     const due = Date.now() + PATIENCE_MS;
     let first: Looks | null = null;
     runInSlices(planLooks(trip, { ...asked, locked: kept }), control.signal, looks => {
@@ -65,22 +72,23 @@ export function useProposal(trip: Trip, paused: boolean): ProposalState {
       show(first, false);
       first = null;
     }).then(looks => show(looks, true), setFailure);
-    return () => control.abort();
+    return () => {
+      isSearching.current = false;
+      control.abort();
+    };
   }, [trip, asked, working]);
 
   const shown = useMemo(
     () => answered && { ...answered, proposal: describeLooks(answered.trip, answered.looks) },
     [answered],
   );
-  if (failure) throw failure;
 
-  function changeLocks(change: (ids: Set<string>) => unknown) {
-    const ids = new Set(locked);
-    change(ids);
-    setLocked(ids);
+  const setLock = useCallback((slotId: string, isLocked: boolean) => {
+    setLocked(ids => new Set(isLocked ? [...ids, slotId] : [...ids].filter(id => id !== slotId)));
     // The search under way knows nothing of this lock.
-    if (working) setAsked({ ...asked });
-  }
+    if (isSearching.current) setAsked(before => ({ ...before }));
+  }, []);
+  if (failure) throw failure;
 
   return {
     shown,
@@ -96,10 +104,10 @@ export function useProposal(trip: Trip, paused: boolean): ProposalState {
         shunned: shunning(unlocked, unlocked.length > 1 ? ANOTHER_COST : 4 * ANOTHER_COST),
       });
     },
-    toggleLock: slotId => changeLocks(ids => ids.delete(slotId) || ids.add(slotId)),
+    setLock,
     replace(slotId, pieces) {
       setAnswered(answered && { ...answered, looks: new Map(answered.looks).set(slotId, pieces) });
-      changeLocks(ids => ids.add(slotId));
+      setLock(slotId, true);
     },
   };
 }

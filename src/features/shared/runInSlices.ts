@@ -1,5 +1,5 @@
-/** Half a frame, so that taps and scrolling get the other half. */
-const SLICE_MS = 8;
+/** Under a frame, so that a tap never waits noticeably. */
+const SLICE_MS = 12;
 
 /** Runs a generator to its end between frames, and hands on what it yields. Once aborted it stops and never settles. */
 export function runInSlices<Step, Result>(

@@ -1,9 +1,9 @@
 import { filled, layOut, type Stock, type Wearer } from './layOut';
 import { PIECE_COST, type Answer, type Problem } from './problem';
 
-/** Being over the weight limit at all costs two pieces, and each further 125 g one more. */
-const OVERWEIGHT_COST = 2 * PIECE_COST;
-const OVERWEIGHT_GRAM_COST = 8;
+/** Being over the weight limit at all costs five pieces, and each further 250 g one more. */
+const OVERWEIGHT_COST = 5 * PIECE_COST;
+const OVERWEIGHT_GRAM_COST = 4;
 
 interface Saved {
   cost: number;

@@ -20,7 +20,7 @@ export function extrasFor(setting: Setting, look: readonly Piece[]): Extra[] {
   const inDress = look.some(piece => piece.category === 'dress');
   const wanted: [when: boolean, types: GarmentType[], needed?: boolean][] = [
     [inSuit && isTailored(setting), ['tie'], isFestive(setting)],
-    [isFestive(setting) && !inSuit, ['clutch', 'handbag']],
+    [isFestive(setting) && !inSuit, dressCode === 'formal' ? ['clutch'] : ['clutch', 'handbag']],
     [isFestive(setting) && inDress, ['jewellery']],
     [air === 'frost' && !isTailored(setting), ['beanie'], true],
     [isCold(air) && !(isFestive(setting) && air === 'cold'), ['scarf'], air === 'frost'],

@@ -75,8 +75,8 @@ export function weatherFit(piece: Piece, setting: Setting): number {
   const cost = BY_WARMTH[role][setting.body][warmth - 1]!;
   // Offices and parties are indoors, where a shirt or a suit is right in any season.
   if (isTailored(setting) && (warmth === 2 || (warmth === 3 && role !== 'top' && role !== 'dress'))) {
-    const isOutInFrost = role !== 'top' && setting.body === 'frost' && !isFestive(setting);
-    return isBent(cost) ? (isOutInFrost ? 1200 : 200) : cost >> 2;
+    if (role === 'top' || isFestive(setting)) return isBent(cost) ? 200 : cost >> 2;
+    return isBent(cost) ? 1800 : cost >> (role === 'dress' ? 0 : 1);
   }
   return cost + (isBare && isCold(setting.air) ? 1500 : 0);
 }

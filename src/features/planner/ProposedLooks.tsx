@@ -1,0 +1,68 @@
+import { type ReactElement, useCallback } from 'react';
+import { FlatList, View } from 'react-native';
+import type { Plan } from '../../domain/model';
+import type { DescribedLook } from '../../domain/planner/describeLooks';
+import type { WeatherByDate } from '../../domain/weather/dayWeather';
+import { useText } from '../../i18n/locale';
+import { slotNameText } from '../../i18n/texts/occasions';
+import { columnsOf, useLayout } from '../../ui/layout';
+import { WeatherCredit } from '../shared/WeatherCredit';
+import { ProposedTile } from './ProposedTile';
+import type { ProposalState } from './useProposal';
+
+const GAP = 12;
+const ROW = { gap: GAP };
+const keyOf = (look: DescribedLook) => look.outing.slot.id;
+
+interface Props {
+  plan: Plan;
+  weather: WeatherByDate;
+  state: ProposalState;
+  header: ReactElement;
+  onOpen: (look: DescribedLook) => void;
+}
+
+export function ProposedLooks({
+  plan,
+  weather,
+  state: { shown, locked, setLock },
+  header,
+  onOpen,
+}: Props): ReactElement {
+  const nameOf = useText(slotNameText);
+  const { width, side, height, largeText } = useLayout('wide');
+  const { count, size } = columnsOf(width, largeText ? 320 : 200, GAP, largeText ? 1 : 2);
+  const { startDate } = plan;
+  const renderLook = useCallback(
+    ({ item: look }: { item: DescribedLook }) => (
+      <ProposedTile
+        look={look}
+        name={nameOf({ startDate }, look.outing.slot)}
+        weather={weather.get(look.outing.slot.date)}
+        width={size}
+        locked={locked.has(keyOf(look))}
+        onOpen={onOpen}
+        onLock={setLock}
+      />
+    ),
+    [nameOf, startDate, weather, size, locked, onOpen, setLock],
+  );
+  return (
+    <FlatList
+      key={count}
+      data={shown?.proposal.looks}
+      numColumns={count}
+      initialNumToRender={Math.max(1, Math.ceil((height - 320) / (size + 60)))}
+      maxToRenderPerBatch={1}
+      windowSize={2}
+      keyExtractor={keyOf}
+      contentContainerStyle={{ paddingHorizontal: side }}
+      columnWrapperStyle={count > 1 && ROW}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        <View>{[...weather.values()].some(day => day.source !== 'expected') && <WeatherCredit />}</View>
+      }
+      renderItem={renderLook}
+    />
+  );
+}
