@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { button, openSampleTrip, slotTile } from './support/planSteps';
 import { startServer } from './support/startServer';
 import { expect, test } from './support/test';
+import { openWardrobe, photoFile, pickWith } from './support/wardrobeSteps';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -57,10 +58,13 @@ test('a new version waits for a reload, and the open one keeps working', async (
     const neverOpened = readdirSync(join(folder, 'assets')).find(name => /^ArrangeScreen.*\.js$/.test(name));
 
     release(folder);
-    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-    await expect
-      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-      .toBe('installed');
+    await page.evaluate(async () => {
+      const tookOver = new Promise(resolve => navigator.serviceWorker.addEventListener('controllerchange', resolve));
+      await (await navigator.serviceWorker.ready).update();
+      await tookOver;
+    });
+    // The files that the new version doesn't need are removed while it activates.
+    await page.waitForFunction(() => navigator.serviceWorker.controller.state === 'activated');
 
     expect(await entryScript(page)).not.toContain('next-');
     await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Half typed');
@@ -71,7 +75,29 @@ test('a new version waits for a reload, and the open one keeps working', async (
     await page.reload();
     await expect(page.locator('script[src*="next-"]')).toBeAttached();
     await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Half typed');
+
+    await page.goto('about:blank');
+    await page.goto(server.url);
+    expect(await page.evaluate(() => caches.has('earlier-versions'))).toBe(false);
   } finally {
     await server.stop();
   }
+});
+
+test('once a photo has been added, the next is cut out with the server gone', async ({ page, context, openMeteo }) => {
+  async function cutOutPhoto(url, colour) {
+    await page.goto(url);
+    await isStored(page);
+    await openWardrobe(page);
+    await button(page, 'Add a piece').click();
+    await pickWith(page, 'Take photo', await photoFile('shirt.jpg', colour));
+    await expect(page.getByRole('radio', { name: 'Cut-out' })).toBeVisible({ timeout: 30_000 });
+    await button(page, 'Save').click();
+    await expect(button(page, 'Add a piece')).toBeVisible();
+  }
+  const server = await startServer({ OPEN_METEO_URL: openMeteo.url });
+  await cutOutPhoto(server.url, '#b22222').finally(server.stop);
+
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await cutOutPhoto(server.url, '#2244aa');
 });

@@ -1,3 +1,4 @@
+import { cacheNames } from 'workbox-core';
 import { ExpirationPlugin } from 'workbox-expiration';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
@@ -5,31 +6,48 @@ import { CacheFirst } from 'workbox-strategies';
 
 declare const self: ServiceWorkerGlobalScope & { __WB_MANIFEST: PrecacheEntry[] };
 
-// A new version waits while a page is open, so that page keeps its edit and can still load its own screens.
-// It takes over at the next start, or here, when the only open page is reloaded.
-const appPage = () => createHandlerBoundToURL('/index.html');
+// A new version takes over at once but reloads nothing, so an open page goes on with the code that it started with.
+// That page may yet load one of its screens, which the server no longer has. They are kept here.
+const EARLIER_VERSIONS = 'earlier-versions';
+
+async function keepRunningVersion(): Promise<void> {
+  if (!self.registration.active) return;
+  const [running, earlier] = await Promise.all([caches.open(cacheNames.precache), caches.open(EARLIER_VERSIONS)]);
+  for (const request of await running.keys()) {
+    const response = await running.match(request);
+    if (response) await earlier.put(request, response);
+  }
+}
+
+async function dropUnusedVersions(): Promise<void> {
+  const { installing, waiting } = self.registration;
+  if (!installing && !waiting && (await self.clients.matchAll()).length === 0) await caches.delete(EARLIER_VERSIONS);
+}
+
+self.addEventListener('install', event => event.waitUntil(keepRunningVersion().then(() => self.skipWaiting())));
+self.addEventListener('activate', event => event.waitUntil(self.clients.claim()));
+
+precacheAndRoute(self.__WB_MANIFEST, { directoryIndex: '' });
+
+const appPage = createHandlerBoundToURL('/index.html');
 registerRoute(
   new NavigationRoute(
     async navigation => {
-      const { waiting } = self.registration;
-      if (!waiting || (await self.clients.matchAll({ type: 'window' })).length > 1) return appPage()(navigation);
-      waiting.postMessage('take-over');
-      return new Response('', { headers: { Refresh: '0', 'Content-Type': 'text/html' } });
+      await dropUnusedVersions();
+      return appPage(navigation);
     },
-    { denylist: [/^[^?]*\.(?!html)\w+(\?|$)/, /^\/(health|geo|weather)\b/] },
+    { denylist: [/^[^?]*\./, /^\/(health|geo|weather)\b/] },
   ),
 );
-self.addEventListener('message', ({ data }) => data === 'take-over' && void self.skipWaiting());
-self.addEventListener('activate', event => event.waitUntil(self.clients.claim()));
-
-precacheAndRoute(self.__WB_MANIFEST);
 
 // What is too large to fetch ahead, such as the photo model, is kept from its first use.
+const largeFiles = new CacheFirst({
+  cacheName: 'large-files',
+  matchOptions: { ignoreVary: true },
+  plugins: [new ExpirationPlugin({ maxEntries: 12, purgeOnQuotaError: true })],
+});
 registerRoute(
   ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith('/assets/'),
-  new CacheFirst({
-    cacheName: 'large-files',
-    matchOptions: { ignoreVary: true },
-    plugins: [new ExpirationPlugin({ maxEntries: 12, purgeOnQuotaError: true })],
-  }),
+  async asset =>
+    (await caches.match(asset.request, { cacheName: EARLIER_VERSIONS, ignoreVary: true })) ?? largeFiles.handle(asset),
 );
