@@ -2,7 +2,7 @@ const preset = require('@react-native/jest-preset');
 
 // Published as ES modules or as untranspiled source.
 const TRANSFORMED =
-  '@?react-native|@react-navigation|@shopify|@op-engineering|@dr.pogodin|@sentry|expo|burnt|lucide|kysely|uuid|p-limit|p-timeout|yocto-queue|image-meta|make-plural|unicode-segmenter';
+  '@?react-native|@react-navigation|@op-engineering|@dr.pogodin|@sentry|expo|burnt|lucide|uuid|p-limit|p-timeout|yocto-queue|image-meta|make-plural|unicode-segmenter';
 
 const project = platform => ({
   displayName: platform,

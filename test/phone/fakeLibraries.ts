@@ -5,6 +5,7 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('react-native-iap', () => require('./native/store'));
 jest.mock('react-native-nitro-image', () => require('./native/nitroImage'));
 jest.mock('onnxruntime-react-native', () => require('./native/onnxRuntime'));
-jest.mock('expo-modules-core', () => ({
-  requireNativeModule: () => ({ toastAsync: ({ title }) => globalThis.device.toasts.push(title) }),
-}));
+jest.mock('expo-modules-core', () => {
+  if (require('react-native').Platform.OS === 'android') throw new Error('Expo is not linked on Android.');
+  return { requireNativeModule: () => ({ toastAsync: ({ title }) => globalThis.device.toasts.push(title) }) };
+});
