@@ -1,13 +1,7 @@
 import { openAsync, type Scalar } from '@op-engineering/op-sqlite';
+import type { SqliteConnection } from './SqliteConnection';
 
-export interface Sqlite {
-  /** Runs one statement and returns its rows. */
-  execute(sql: string, parameters?: readonly unknown[]): Promise<unknown[]>;
-  close(): Promise<void>;
-}
-
-/** op-sqlite has its own web build, so one file serves both. */
-export async function openSqlite(name: string): Promise<Sqlite> {
+export async function openSqlite(name: string): Promise<SqliteConnection> {
   const db = await openAsync({ name });
   return {
     execute: async (sql, parameters) =>

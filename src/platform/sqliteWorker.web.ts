@@ -1,0 +1,44 @@
+// op-sqlite has a worker too, but it leaves on sqlite-wasm's default of deleting every database if one file fails to open.
+import initSqlite, { type BindingSpec, type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+
+/** SQLite calls every refusal by the browser an I/O error, and only logs the cause, such as a used-up quota. */
+let cause: unknown;
+
+Object.assign(globalThis, {
+  sqlite3ApiConfig: {
+    disable: { vfs: { kvvfs: true, opfs: true, 'opfs-wl': true } },
+    error: (...parts: unknown[]) => (cause = parts.at(-1)),
+  },
+});
+
+const POOL = { name: 'database', preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true };
+const engine = initSqlite();
+const pool = async (): Promise<SAHPoolUtil> => (await engine).installOpfsSAHPoolVfs(POOL);
+const connections = new Map<string, Database>();
+
+const jobs = {
+  async open(name: string): Promise<void> {
+    connections.set(name, new (await pool()).OpfsSAHPoolDb(`/${name}`));
+  },
+  execute: (name: string, sql: string, parameters?: readonly unknown[]): unknown[] =>
+    connections.get(name)!.selectObjects(sql, parameters?.length ? (parameters as BindingSpec) : undefined),
+  close: (name: string): void => connections.get(name)?.close(),
+
+  async read(name: string): Promise<Uint8Array | null> {
+    const files = await pool();
+    return files.getFileNames().includes(`/${name}`) ? files.exportFile(`/${name}`) : null;
+  },
+  write: async (name: string, bytes: Uint8Array): Promise<unknown> => (await pool()).importDb(`/${name}`, bytes),
+  remove: async (name: string): Promise<unknown> => (await pool()).unlink(`/${name}`),
+};
+export type SqliteJobs = typeof jobs;
+
+onmessage = async ({ data: [id, job, parameters] }: MessageEvent<[number, keyof SqliteJobs, never[]]>) => {
+  cause = undefined;
+  try {
+    const result: unknown = await (jobs[job] as (...parameters: never[]) => unknown)(...parameters);
+    postMessage({ id, result });
+  } catch (error) {
+    postMessage({ id, error: [error, cause].filter(Boolean).join(', ') });
+  }
+};
