@@ -2,6 +2,7 @@ import { changeBetween, EMPTY_LIBRARY } from '../domain/change';
 import { archiveFiles } from '../platform/archiveFiles';
 import { forgetCaptures } from '../platform/capturedFiles';
 import { photoFiles } from '../platform/photoFiles';
+import { setAsideFiles } from '../platform/setAsideFiles';
 import { listDocuments, writeDocument } from './documents';
 import { stopImport } from './importPhotos';
 import { commit } from './library';
@@ -19,6 +20,7 @@ export async function deleteAllData(): Promise<void> {
   }
   queryClient.removeQueries({ queryKey: ['places'] });
   for (const file of await photoFiles.list()) await photoFiles.remove(file);
+  await setAsideFiles.forget();
   await forgetCaptures();
   await archiveFiles.forget();
 }

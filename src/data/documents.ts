@@ -1,10 +1,11 @@
 import { queryOptions } from '@tanstack/react-query';
-import { database } from './database/database';
+import { database, type Statement } from './database/database';
 import { queryClient, STORED } from './queryClient';
 import { useStored } from './useStored';
 
 /** Small JSON values kept beside the library. Only `account` outlives "Delete all data". */
-export type Scope = 'settings' | 'draft' | 'weather' | 'account';
+export const SCOPES = ['settings', 'draft', 'weather', 'account'] as const;
+export type Scope = (typeof SCOPES)[number];
 type Documents = ReadonlyMap<string, unknown>;
 
 const pathOf = (scope: string, key: string) => `${scope}/${key}`;
@@ -13,7 +14,15 @@ export const documentsQuery = queryOptions({
   queryKey: ['documents'],
   queryFn: async (): Promise<Documents> => {
     const rows = await database().run<Record<'scope' | 'key' | 'value', string>>('SELECT * FROM documents');
-    return new Map(rows.map(row => [pathOf(row.scope, row.key), JSON.parse(row.value)]));
+    const documents = new Map<string, unknown>();
+    for (const row of rows) {
+      try {
+        documents.set(pathOf(row.scope, row.key), JSON.parse(row.value));
+      } catch {
+        // The app can do without any one of them.
+      }
+    }
+    return documents;
   },
   ...STORED,
 });
@@ -46,13 +55,20 @@ export function useDocument<T>(scope: Scope, key: string): T | null {
 /** Works a value out from any documents, again whenever one changes. */
 export const useFromDocuments = <T>(read: () => T): T => useStored('documents', current, read);
 
+export const storing = (scope: Scope, key: string, value: unknown): Statement => [
+  'REPLACE INTO documents VALUES (?, ?, ?)',
+  scope,
+  key,
+  JSON.stringify(value),
+];
+
 /** Null removes the document. The value shows at once and stays until the app closes; the result says if it was stored. */
 export async function writeDocument(scope: Scope, key: string, value: unknown): Promise<boolean> {
   if (value === null && readDocument(scope, key) === null) return true;
   show(pathOf(scope, key), value);
   try {
     if (value === null) await database().run('DELETE FROM documents WHERE scope = ? AND key = ?', scope, key);
-    else await database().run('REPLACE INTO documents VALUES (?, ?, ?)', scope, key, JSON.stringify(value));
+    else await database().run(...storing(scope, key, value));
     return true;
   } catch {
     return false;

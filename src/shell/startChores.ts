@@ -2,10 +2,10 @@ import { forgetOldRestore } from '../data/backup/restoreUndo';
 import { today } from '../data/clock';
 import { useImport } from '../data/importPhotos';
 import { currentLibrary } from '../data/library';
-import { keepSweepingPhotos } from '../data/photos/sweepPhotos';
 import { watchEntitlement } from '../data/premium/watchEntitlement';
 import { currentSettings } from '../data/settings';
 import { admitWaitingWithPremium } from '../data/waitingPieces';
+import { watchOverFiles } from '../data/watchOverFiles';
 import { pruneWeather } from '../data/weather/storedWeather';
 import { applyLocale } from '../i18n/locale';
 import { holdClosingWhile } from '../platform/appLock';
@@ -33,7 +33,7 @@ export function startChores(): () => void {
   const stops = [
     watchEntitlement(),
     startReminders(),
-    keepSweepingPhotos(),
+    watchOverFiles(),
     admitWaitingWithPremium(),
     onForegroundChange(() => applyLocale(currentSettings())),
   ];

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useDamage } from '../data/database/damage';
 import { NewerFormatError } from '../data/database/database';
 import { openData } from '../data/openData';
 import { currentSettings } from '../data/settings';
@@ -6,9 +7,11 @@ import { applyLocale } from '../i18n/locale';
 import { claimApp } from '../platform/appLock';
 import { reportError } from '../platform/monitoring';
 
-export type Stage = 'opening' | 'ready' | 'otherTab' | 'newer' | 'unopened';
+export type Stage = 'opening' | 'ready' | 'otherTab' | 'newer' | 'unopened' | 'damaged';
 
 export const useStartUp = create<{ stage: Stage; error?: unknown }>(() => ({ stage: 'opening' }));
+
+useDamage.subscribe(({ error }) => error && useStartUp.setState({ stage: 'damaged', error }));
 
 export async function startUp(): Promise<void> {
   try {
@@ -17,7 +20,9 @@ export async function startUp(): Promise<void> {
     applyLocale(currentSettings());
     useStartUp.setState({ stage: 'ready' });
   } catch (error) {
-    useStartUp.setState({ stage: error instanceof NewerFormatError ? 'newer' : 'unopened', error });
+    applyLocale(currentSettings());
+    if (!useDamage.getState().error)
+      useStartUp.setState({ stage: error instanceof NewerFormatError ? 'newer' : 'unopened', error });
     reportError('open-failed', error);
   }
 }

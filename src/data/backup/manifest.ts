@@ -141,6 +141,8 @@ const plan: z.ZodMiniType<Plan> = z
 
 const kit: z.ZodMiniType<Kit> = z.object({ id, name: text, items: z.array(z.object(thing)), createdAt: instant });
 
+export const RECORDS = { pieces: piece, looks: look, plans: plan, kits: kit };
+
 /** The part that every version of the format has. */
 export const envelope = z.object({ format: z.literal(FORMAT), version: z.int() });
 

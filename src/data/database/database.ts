@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
-import { openSqlite, type Sqlite } from '../../platform/sqlite';
+import { openSqlite } from '../../platform/sqlite';
+import type { SqliteConnection } from '../../platform/SqliteConnection';
+import { noteDamage } from './damage';
 import { MIGRATIONS } from './migrations';
 
 export type Statement = [sql: string, ...parameters: unknown[]];
@@ -15,8 +17,15 @@ export interface Database {
 /** The data was written by a later release. */
 export class NewerFormatError extends Error {}
 
-function lend(sqlite: Sqlite): Database {
-  const inTurn = pLimit(1);
+export const DATABASE_NAME = 'planner.sqlite';
+
+function lend(sqlite: SqliteConnection): Database {
+  const turns = pLimit(1);
+  const inTurn = <T>(work: () => Promise<T>) =>
+    turns(work).catch((error: unknown) => {
+      noteDamage(error, 'use');
+      throw error;
+    });
   return {
     run: <Row>(...[sql, ...parameters]: Statement) => inTurn(() => sqlite.execute(sql, parameters) as Promise<Row[]>),
     transaction: statements =>
@@ -44,10 +53,8 @@ async function migrate(db: Database, version: number): Promise<void> {
 
 const PRAGMAS = ['user_version', 'foreign_keys = ON', 'synchronous = FULL', 'secure_delete = ON'];
 
-let opened: Database | null = null;
-
-export async function openDatabase(name: string): Promise<Database> {
-  await closeDatabase();
+/** Opens a file and brings it to this release's format. */
+export async function connect(name: string): Promise<Database> {
   const sqlite = await openSqlite(name);
   const db = lend(sqlite);
   try {
@@ -57,7 +64,14 @@ export async function openDatabase(name: string): Promise<Database> {
     await db.close();
     throw error;
   }
-  return (opened = db);
+  return db;
+}
+
+let opened: Database | null = null;
+
+export async function openDatabase(): Promise<void> {
+  await closeDatabase();
+  opened = await connect(DATABASE_NAME);
 }
 
 export async function closeDatabase(): Promise<void> {

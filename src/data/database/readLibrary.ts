@@ -2,13 +2,17 @@ import type { Kit, Library, Look, PackItem, Photo, Piece, Plan, Stop } from '../
 import type { Database } from './database';
 import { COLUMNS, type Member, type Tables } from './tables';
 
+type Json = Partial<Record<keyof Tables, string>>;
+const TABLES = Object.keys(COLUMNS) as (keyof Tables)[];
+
 // One row with a JSON array for each table: crossing from SQLite to JavaScript costs by the cell, and by the query.
-const EVERYTHING = `SELECT ${Object.entries(COLUMNS)
-  .map(([table, columns]) => {
-    const row = columns.map(column => `'${column}', ${column}`).join(', ');
+async function readJson(db: Database, tables: (keyof Tables)[]): Promise<Json> {
+  const arrays = tables.map(table => {
+    const row = COLUMNS[table].map(column => `'${column}', ${column}`).join(', ');
     return `(SELECT json_group_array(json_object(${row})) FROM "${table}") AS ${table}`;
-  })
-  .join(', ')}`;
+  });
+  return (await db.run<Json>(`SELECT ${arrays.join(', ')}`))[0]!;
+}
 
 function byId<Row extends { id: string }, T>(rows: Row[], read: (row: Row) => T): Map<string, T> {
   const entities = new Map<string, T>();
@@ -64,9 +68,8 @@ function readItem({
   };
 }
 
-export async function readLibrary(db: Database): Promise<Library> {
-  const [json] = await db.run<Record<keyof Tables, string>>(EVERYTHING);
-  const rows = <Table extends keyof Tables>(table: Table) => JSON.parse(json![table]) as Tables[Table][];
+function libraryOf(json: Json): Library {
+  const rows = <Table extends keyof Tables>(table: Table) => JSON.parse(json[table] ?? '[]') as Tables[Table][];
 
   const pieceIdsOf = byOwner(rows('lookPieces'), row => row.pieceId);
   const stopsOf = byOwner(rows('stops'), readStop);
@@ -100,4 +103,21 @@ export async function readLibrary(db: Database): Promise<Library> {
     })),
     kits: byId(rows('kits'), (row): Kit => ({ ...row, items: JSON.parse(row.items) as Kit['items'] })),
   };
+}
+
+export const readLibrary = async (db: Database): Promise<Library> => libraryOf(await readJson(db, TABLES));
+
+/** For a damaged database: a table that cannot be read counts as empty. */
+export async function readSoundTables(db: Database): Promise<Library> {
+  const sound: Json = {};
+  for (const table of TABLES) {
+    try {
+      const json = await readJson(db, [table]);
+      libraryOf(json);
+      Object.assign(sound, json);
+    } catch {
+      // The others may still be whole.
+    }
+  }
+  return libraryOf(sound);
 }

@@ -1,6 +1,7 @@
 import type { Library } from '../../domain/model';
 import { photoNameOf } from '../../domain/vision/photoFileNames';
 import { photoFiles } from '../../platform/photoFiles';
+import { useDamage } from '../database/damage';
 import { documentsQuery, listDocuments } from '../documents';
 import { currentLibrary, hasUnwrittenChanges, libraryQuery, whenWritten } from '../library';
 import { queryClient } from '../queryClient';
@@ -39,9 +40,15 @@ function photosInUse(): Set<string> {
   return names;
 }
 
+export async function hasUnusedPhotos(): Promise<boolean> {
+  const names = (await photoFiles.list()).map(photoNameOf);
+  const used = photosInUse();
+  return names.some(name => !used.has(name) && !held.has(name));
+}
+
 function canTellWhatIsUsed(): boolean {
   const isRead = queryClient.getQueryData(libraryQuery.queryKey) && queryClient.getQueryData(documentsQuery.queryKey);
-  return Boolean(isRead) && pauses === 0 && !hasUnwrittenChanges();
+  return Boolean(isRead) && pauses === 0 && !useDamage.getState().error && !hasUnwrittenChanges();
 }
 
 /** Removes the files that no piece, undo, draft, running import or set-aside database needs. */

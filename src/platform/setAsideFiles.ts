@@ -1,0 +1,30 @@
+import { DocumentDirectoryPath, exists, mkdir, moveFile, unlink } from '@dr.pogodin/react-native-fs';
+import { ANDROID_DATABASE_PATH, IOS_LIBRARY_PATH } from '@op-engineering/op-sqlite';
+import { Platform } from 'react-native';
+import type { SetAsideFiles } from './SqliteConnection';
+
+const FOLDER = `${DocumentDirectoryPath}/set-aside`;
+
+/** Where op-sqlite puts a database. */
+const pathOf = (name: string) => `${String(Platform.OS === 'ios' ? IOS_LIBRARY_PATH : ANDROID_DATABASE_PATH)}/${name}`;
+
+async function remove(path: string): Promise<void> {
+  if (await exists(path)) await unlink(path);
+}
+
+export const setAsideFiles: SetAsideFiles = {
+  async replace(name, successor) {
+    const now = Date.now();
+    await mkdir(FOLDER);
+    // The journal goes first, as SQLite would play it into the successor.
+    for (const file of [`${name}-journal`, name]) {
+      if (await exists(pathOf(file))) await moveFile(pathOf(file), `${FOLDER}/${now}-${file}`);
+    }
+    await moveFile(pathOf(successor), pathOf(name));
+  },
+  async discard(name) {
+    await remove(pathOf(`${name}-journal`));
+    await remove(pathOf(name));
+  },
+  forget: () => remove(FOLDER),
+};
