@@ -37,7 +37,7 @@ let lastFailure: Failed | null = null;
 let unwritten = 0;
 
 export function failureReason(error: unknown): SaveFailure {
-  return /SQLITE_FULL|disk is full|quota/i.test(String(error)) ? 'diskFull' : 'failed';
+  return /SQLITE_FULL|disk is full|quota|ENOSPC|No space|out of space/i.test(String(error)) ? 'diskFull' : 'failed';
 }
 
 /** Shows a change at once, then writes it in one transaction. If that fails, the screens go back to what is stored. */

@@ -19,8 +19,8 @@ async function stagePhotos(backup: Backup, mode: RestoreMode, progress: Progress
 
   async function stage(name: string): Promise<void> {
     const entry = backup.photos.get(name);
-    // A name is never used for two pictures, so a whole file that is here already is the right one.
-    if (!entry || (present.has(name) && (await photoFiles.stat(name))?.size)) return;
+    // A name is never used for two pictures, so a file that is here already is the right one unless it was cut short.
+    if (!entry || (present.has(name) && ((await photoFiles.stat(name))?.size ?? 0) >= entry.size)) return;
     await photoFiles.write(name, await entry.read());
   }
   await readAhead(entries, stage, (_, __, index) => reportProgress(progress, index, entries.length));

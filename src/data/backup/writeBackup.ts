@@ -42,7 +42,7 @@ export function writeBackup(output: Pick<Output, 'append'>, progress: Progress =
     const included: string[] = [];
     await readAhead(names, photoFiles.read, async (name, bytes, index) => {
       reportProgress(progress, index, names.length);
-      if (!bytes) return;
+      if (!bytes?.length) return;
       // Pictures are compressed already.
       await add(new ZipPassThrough(`photos/${name}`), bytes);
       included.push(name);

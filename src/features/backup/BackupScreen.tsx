@@ -67,6 +67,8 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
     run(text.restoring, async progress => {
       setOpened(null);
       const changed = await restoreBackup(backup, mode, progress);
+      // A phone's copy of the file is as large as the wardrobe.
+      await archiveFiles.forget().catch(() => null);
       // The backup may have brought its own language.
       showToast(currentText(backupText)[changed ? 'restored' : 'unchanged'], 'done');
     });
