@@ -60,7 +60,7 @@ export const lookNotesText = defineText<{ reason: Record<Reason, string>; bend: 
       rainShoes: 'Nichts für Regen',
       dressCode: 'Neben dem Dresscode',
       noLayer: 'Eine warme Jacke fehlt',
-      noShoes: 'Im Schrank fehlen Schuhe',
+      noShoes: 'In der Garderobe fehlen Schuhe',
     },
     colon: ': ',
   },
