@@ -10,9 +10,10 @@ from vocabulary import COLOUR_WORDS, TYPE_WORDS
 
 
 def summarise(photo, tokens, log_odds):
-    """The summary token and the garment's mean token, and a 32 x 32 photo with how much of each pixel is garment."""
+    """The last layer's summary token and mean garment token, and a 32 x 32 photo with how much of each pixel is garment."""
     inside = log_odds.sigmoid()
     weights = resized(F.avg_pool2d(inside, 8), GRID).flatten(2) + 1e-3
+    tokens = tokens[..., -WIDTH:]
     garment = (weights @ tokens[:, 1:])[:, 0] / weights.sum(2)
     pixels = F.avg_pool2d(photo, 2, 8).flatten(2).transpose(1, 2)
     return torch.cat([tokens[:, 0], garment], 1), pixels, F.avg_pool2d(inside, 4).flatten(2).transpose(1, 2)
@@ -33,10 +34,10 @@ def opponents(rgb):
 class NameHead(nn.Module):
     def __init__(self):
         super().__init__()
-        self.standardise = nn.BatchNorm1d(6 * WIDTH, affine=False)
-        self.types = nn.Sequential(nn.Dropout(0.4), nn.Linear(6 * WIDTH, len(TYPE_WORDS)))
+        self.standardise = nn.BatchNorm1d(2 * WIDTH, affine=False)
+        self.types = nn.Sequential(nn.Dropout(0.3), nn.Linear(2 * WIDTH, 192), nn.GELU(), nn.Dropout(0.2), nn.Linear(192, len(TYPE_WORDS)))
         self.pixel = nn.Sequential(nn.Linear(5, 32), nn.GELU(), nn.Linear(32, 48), nn.GELU())
-        self.context = nn.Sequential(nn.Dropout(0.5), nn.Linear(6 * WIDTH, 12), nn.Tanh(), nn.Dropout(0.2))
+        self.context = nn.Sequential(nn.Dropout(0.5), nn.Linear(2 * WIDTH, 12), nn.Tanh(), nn.Dropout(0.2))
         self.colours = nn.Sequential(nn.Linear(48 + 5 + 12, 96), nn.GELU(), nn.Linear(96, len(COLOUR_WORDS)))
 
     def forward(self, summary, pixels, inside):

@@ -7,10 +7,14 @@ import torch
 import torch.nn.functional as F
 
 from dataset import HERE, WORK, split
-from vocabulary import CLASS_TYPES, COLOUR_WORDS, TYPE_WORDS
+from vocabulary import CATEGORY_CLASSES, CLASS_TYPES, COLOUR_WORDS, TYPE_WORDS
 
 PATHS = split("train")
 photos, words = torch.tensor(np.load(WORK / "photos.npy")), np.load(WORK / "words.npz")
+# Multiplies chances of types into chances of categories.
+TO_CATEGORY = torch.tensor([
+    [any(name in CLASS_TYPES[one] for one in classes) for classes in CATEGORY_CLASSES.values()] for name in TYPE_WORDS
+]).float()
 
 
 def labelled(file, names):

@@ -63,3 +63,12 @@ COLOUR_WORDS = {
     "purple": ["purple", "lilac"],
     "multi": ["multicoloured", "striped", "floral print", "plaid"],
 }
+
+CATEGORY_CLASSES = {
+    "top": ["t-shirt", "shirt", "longsleeve"],
+    "bottom": ["pants", "shorts", "skirt"],
+    "dress": ["dress"],
+    "outerwear": ["outwear"],
+    "shoes": ["shoes"],
+    "accessory": ["hat"],
+}
