@@ -24,7 +24,7 @@ export const bagText = defineText({
     unweighed: n => plural.de(n, '# Extra hat noch kein Gewicht.', '# Extras haben noch kein Gewicht.'),
     emptyBag: 'Leerer Koffer',
     limit: 'Limit',
-    lighten: 'Gepäck erleichtern',
+    lighten: 'Gepäck leichter machen',
     wornHint: 'Was du anhast, zählt nicht mit.',
     wearFirstLook: 'Ersten Look anziehen',
   },

@@ -34,7 +34,7 @@ export const categoryText = defineText<Record<Category, string>>({
     other: 'Autres',
   },
   it: {
-    top: 'Maglie',
+    top: 'Maglie e camicie',
     bottom: 'Pantaloni e gonne',
     dress: 'Abiti',
     outerwear: 'Capispalla',

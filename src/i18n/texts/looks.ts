@@ -72,7 +72,7 @@ export const looksText = defineText({
     noPieces: 'Votre garde-robe est vide',
     addPiece: 'Ajouter une pièce',
     addBasics: 'Ajouter des basiques',
-    sharedTitle: 'Ce look sert aussi d’autres jours',
+    sharedTitle: 'Ce look est aussi prévu d’autres jours',
     onlyHere: 'Modifier ici seulement',
     everywhere: n => `Modifier partout (${n})`,
     worn: n => (n === 0 ? 'Non prévu' : plural.fr(n, 'Prévu une fois', 'Prévu # fois')),

@@ -6,7 +6,7 @@ const changes = (added: number, removed: number) =>
 /** What other screens say about a packing list. */
 export const packingStatusText = defineText({
   en: { outfitsChanged: (added: number, removed: number) => `Outfits changed: ${changes(added, removed)}` },
-  de: { outfitsChanged: (added, removed) => `Outfits geändert: ${changes(added, removed)}` },
-  fr: { outfitsChanged: (added, removed) => `Tenues modifiées\u00a0: ${changes(added, removed)}` },
-  it: { outfitsChanged: (added, removed) => `Outfit cambiati: ${changes(added, removed)}` },
+  de: { outfitsChanged: (added, removed) => `Looks geändert: ${changes(added, removed)}` },
+  fr: { outfitsChanged: (added, removed) => `Looks modifiés\u00a0: ${changes(added, removed)}` },
+  it: { outfitsChanged: (added, removed) => `Look cambiati: ${changes(added, removed)}` },
 });

@@ -83,7 +83,7 @@ export const premiumText = defineText({
     loading: 'Angebote werden geladen',
     offersFailed: 'Die Angebote lassen sich nicht laden. Versuch es noch einmal.',
     phoneOnly:
-      'Premium gibt es in der Handy-App. Mit einem Backup aus den Einstellungen nimmst du Pläne und Garderobe dorthin mit.',
+      'Premium gibt es in der Handy-App. Mit einer Sicherung aus den Einstellungen nimmst du Pläne und Garderobe dorthin mit.',
     outcome: {
       premium: 'Premium ist aktiv. Danke!',
       cancelled: 'Abgebrochen. Nichts wurde berechnet.',
@@ -156,7 +156,7 @@ export const premiumText = defineText({
         'Nous n’avons pas pu vérifier cet achat. Si vous avez payé, la boutique le conserve et nous réessaierons.',
     },
     checkAgain: 'Revérifier',
-    reconnect: 'Reconnectez-vous pour confirmer Premium',
+    reconnect: 'Connectez-vous à Internet pour confirmer Premium',
     reconnectHint: days =>
       `Nous n’avons pas pu vérifier votre abonnement depuis plus de ${days} jours. Tout ce que vous avez créé fonctionne toujours\u00a0; seuls les ajouts doivent attendre.`,
     stillOffline: 'Toujours pas de connexion.',
@@ -180,10 +180,10 @@ export const premiumText = defineText({
     reason: {
       plans: n => `La versione gratuita permette ${n} programmi attivi.`,
       pieces: n => `La versione gratuita permette ${n} capi.`,
-      mark: 'Le card gratuite hanno un piccolo logo.',
+      mark: 'Le cartoline gratuite hanno un piccolo logo.',
       none: 'Premium toglie tutti e tre i limiti.',
     },
-    benefits: ['Programmi illimitati', 'Guardaroba illimitato', 'Card senza il logo dell’app'],
+    benefits: ['Programmi illimitati', 'Guardaroba illimitato', 'Cartoline senza il logo dell’app'],
     period: { yearly: 'Annuale', monthly: 'Mensile' },
     per: { yearly: price => `${price} all’anno`, monthly: price => `${price} al mese` },
     saving: percent => `${percent} in meno`,

@@ -55,7 +55,7 @@ export const privacyText = defineText({
       },
       {
         title: 'Backups und Teilen',
-        body: 'Handys nehmen die Daten der App in das Backup des Systems auf (iCloud oder Google), wenn du es eingeschaltet hast. Das von Google fasst 25 MB, also vielleicht nicht alle Fotos; ein Backup aus den Einstellungen enthält alle. Karten, Backups und Listen, die du exportierst, gehen nur dorthin, wohin du sie schickst. „Alle Daten löschen“ in den Einstellungen entfernt alles, was du angelegt hast, von diesem Gerät.',
+        body: 'Handys nehmen die Daten der App in das Backup des Systems auf (iCloud oder Google), wenn du es eingeschaltet hast. Das von Google fasst 25 MB, also vielleicht nicht alle Fotos; eine Sicherung aus den Einstellungen enthält alle. Karten, Sicherungen und Listen, die du exportierst, gehen nur dorthin, wohin du sie schickst. „Alle Daten löschen“ in den Einstellungen entfernt alles, was du angelegt hast, von diesem Gerät.',
       },
     ],
   },
@@ -113,7 +113,7 @@ export const privacyText = defineText({
       },
       {
         title: 'Backup e condivisione',
-        body: 'I telefoni includono i dati dell’app nel backup di sistema (iCloud o Google), se lo hai attivato. Quello di Google si ferma a 25 MB: per un guardaroba più grande serve un backup dalle Impostazioni. Card, backup e liste che esporti vanno solo dove li mandi tu. «Elimina tutti i dati», nelle Impostazioni, rimuove da questo dispositivo tutto ciò che hai creato.',
+        body: 'I telefoni includono i dati dell’app nel backup di sistema (iCloud o Google), se lo hai attivato. Quello di Google si ferma a 25 MB: per un guardaroba più grande serve un backup dalle Impostazioni. Cartoline, backup e liste che esporti vanno solo dove li mandi tu. “Elimina tutti i dati”, nelle Impostazioni, rimuove da questo dispositivo tutto ciò che hai creato.',
       },
     ],
   },

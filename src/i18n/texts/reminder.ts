@@ -39,6 +39,6 @@ export const reminderText = defineText({
     failed: 'Impossibile impostare il promemoria.',
     channel: 'Promemoria valigia',
     title: 'È ora di fare la valigia',
-    body: plan => `«${plan}» inizia domani.`,
+    body: plan => `“${plan}” inizia domani.`,
   },
 });

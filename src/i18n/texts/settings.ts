@@ -71,7 +71,7 @@ export const settingsText = defineText({
     backup: 'Backup ed esportazione',
     backupHint: 'Tutto resta su questo dispositivo',
     privacy: 'Privacy',
-    terms: 'Termini d’uso',
+    terms: 'Condizioni d’uso',
     deleteAll: 'Elimina tutti i dati',
     deleteTitle: 'Eliminare tutti i dati?',
     deleted: 'Tutti i dati eliminati',

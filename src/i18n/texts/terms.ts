@@ -46,7 +46,7 @@ export const termsText = defineText({
       },
       {
         title: 'Deine Sachen',
-        body: 'Deine Fotos und Pläne gehören dir. Wir haben keine Kopie und können sie nicht zurückholen. Mach also ab und zu ein Backup.',
+        body: 'Deine Fotos und Pläne gehören dir. Wir haben keine Kopie und können sie nicht zurückholen. Mach also ab und zu eine Sicherung.',
       },
       {
         title: 'Wetter und Vorschläge',
@@ -84,11 +84,11 @@ export const termsText = defineText({
     sections: [
       {
         title: 'Gratis e Premium',
-        body: `La versione gratuita permette ${plans} programmi attivi e ${pieces} capi, e le sue card hanno un piccolo logo. Premium toglie questi tre limiti. Tutto il resto è uguale.`,
+        body: `La versione gratuita permette ${plans} programmi attivi e ${pieces} capi, e le sue cartoline hanno un piccolo logo. Premium toglie questi tre limiti. Tutto il resto è uguale.`,
       },
       {
         title: 'Pagamento e disdetta',
-        body: 'Premium è un abbonamento mensile o annuale, venduto da App Store o Google Play alle proprie condizioni e al prezzo mostrato prima dell’acquisto. Si rinnova automaticamente se non lo annulli almeno 24 ore prima della scadenza. Puoi annullarlo quando vuoi con «Gestisci» nelle Impostazioni e tieni Premium fino alla fine del periodo pagato. I rimborsi sono gestiti dallo store. Eliminare l’app o i suoi dati non annulla l’abbonamento.',
+        body: 'Premium è un abbonamento mensile o annuale, venduto da App Store o Google Play alle proprie condizioni e al prezzo mostrato prima dell’acquisto. Si rinnova automaticamente se non lo annulli almeno 24 ore prima della scadenza. Puoi annullarlo quando vuoi con “Gestisci” nelle Impostazioni e tieni Premium fino alla fine del periodo pagato. I rimborsi sono gestiti dallo store. Eliminare l’app o i suoi dati non annulla l’abbonamento.',
       },
       {
         title: 'Quando Premium finisce',
