@@ -23,5 +23,5 @@ test('Trip check mends a look that the weather has overtaken, and today’s look
   await button(page, 'Save').click();
   await button(page, 'Back').click();
   await expect(button(page, /Today · day 2 of 4/).getByRole('img')).toHaveAccessibleName(/^Wrap dress, Denim jacket/);
-  await expect(page.getByText('Mild, Dry, your guess')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Mild, Dry, your guess' })).toBeVisible();
 });

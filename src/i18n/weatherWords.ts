@@ -11,12 +11,14 @@ export function temperatureWords(weather: DayWeather, celsius: number | null = w
   return weather.source === 'typical' ? `≈${figure} ${text.typical}` : figure;
 }
 
-/** The chance of rain in a figure, or in the user's own word. Null when unknown. */
-export function rainWords({ source, rainChance }: DayWeather): string | null {
+/** The chance of rain or snow in a figure, or in the user's own word. Null when unknown. */
+export function rainWords(weather: DayWeather): string | null {
+  const { source, rainChance } = weather;
   const text = currentText(weatherText);
   if (rainChance === null) return null;
   if (source === 'expected') return rainChance > 0 ? text.wet : text.dry;
-  return (source === 'typical' ? '≈' : '') + text.rainChance(currentFormat().percent(rainChance));
+  const chance = skyOf(weather) === 'snow' ? text.snowChance : text.rainChance;
+  return (source === 'typical' ? '≈' : '') + chance(currentFormat().percent(rainChance));
 }
 
 /** A day's weather as one line. */

@@ -6,7 +6,7 @@ export const weatherText = defineText({
   en: {
     weather: 'Weather',
     noDestination: 'Add a destination for weather',
-    notFound: 'Pick the destination from the search for weather',
+    notFound: 'Look up the destination for weather',
     notYet: 'Forecast not yet available',
     unavailable: 'Weather unavailable',
     loading: 'Getting the forecast…',
@@ -15,7 +15,7 @@ export const weatherText = defineText({
     typical: 'typical',
     typicalNote: '≈ typical for the season',
     yours: 'your guess',
-    setYours: 'Set what you expect',
+    setYours: 'Set the weather you expect',
     expectTitle: 'What weather do you expect?',
     expectHint: 'Used for hints until there is a forecast.',
     temperature: 'Temperature',
@@ -25,6 +25,7 @@ export const weatherText = defineText({
     allDays: 'For all days without a forecast',
     clear: 'Remove my guess',
     rainChance: (percent: string) => `${percent} rain`,
+    snowChance: (percent: string) => `${percent} snow`,
     highLow: (high: string, low: string) => `high ${high}, low ${low}`,
     feel: { freezing: 'Freezing', cold: 'Cold', mild: 'Mild', warm: 'Warm', hot: 'Hot' } satisfies Record<Feel, string>,
     sky: {
@@ -44,7 +45,7 @@ export const weatherText = defineText({
   de: {
     weather: 'Wetter',
     noDestination: 'Für das Wetter ein Ziel hinzufügen',
-    notFound: 'Für das Wetter das Ziel aus der Suche wählen',
+    notFound: 'Für das Wetter das Ziel suchen',
     notYet: 'Vorhersage noch nicht verfügbar',
     unavailable: 'Wetter nicht verfügbar',
     loading: 'Vorhersage wird geladen …',
@@ -63,6 +64,7 @@ export const weatherText = defineText({
     allDays: 'Für alle Tage ohne Vorhersage',
     clear: 'Meinen Tipp entfernen',
     rainChance: percent => `${percent} Regen`,
+    snowChance: percent => `${percent} Schnee`,
     highLow: (high, low) => `höchstens ${high}, mindestens ${low}`,
     feel: { freezing: 'Frostig', cold: 'Kalt', mild: 'Mild', warm: 'Warm', hot: 'Heiß' },
     sky: {
@@ -82,7 +84,7 @@ export const weatherText = defineText({
   fr: {
     weather: 'Météo',
     noDestination: 'Ajouter une destination pour la météo',
-    notFound: 'Choisir la destination dans la recherche pour la météo',
+    notFound: 'Chercher la destination pour la météo',
     notYet: 'Prévisions pas encore disponibles',
     unavailable: 'Météo indisponible',
     loading: 'Chargement des prévisions…',
@@ -101,6 +103,7 @@ export const weatherText = defineText({
     allDays: 'Pour tous les jours sans prévisions',
     clear: 'Retirer mon estimation',
     rainChance: percent => `${percent} de pluie`,
+    snowChance: percent => `${percent} de neige`,
     highLow: (high, low) => `maximum ${high}, minimum ${low}`,
     feel: { freezing: 'Glacial', cold: 'Froid', mild: 'Doux', warm: 'Chaud', hot: 'Torride' },
     sky: {
@@ -120,7 +123,7 @@ export const weatherText = defineText({
   it: {
     weather: 'Meteo',
     noDestination: 'Aggiungi una meta per il meteo',
-    notFound: 'Scegli la meta dalla ricerca per il meteo',
+    notFound: 'Cerca la meta per il meteo',
     notYet: 'Previsioni non ancora disponibili',
     unavailable: 'Meteo non disponibile',
     loading: 'Carico le previsioni…',
@@ -139,6 +142,7 @@ export const weatherText = defineText({
     allDays: 'Per tutti i giorni senza previsioni',
     clear: 'Rimuovi la mia stima',
     rainChance: percent => `${percent} di pioggia`,
+    snowChance: percent => `${percent} di neve`,
     highLow: (high, low) => `massima ${high}, minima ${low}`,
     feel: { freezing: 'Gelido', cold: 'Freddo', mild: 'Mite', warm: 'Caldo', hot: 'Torrido' },
     sky: {

@@ -30,7 +30,8 @@ export function PlanHeader({ plan, weather, looks, pieces }: Props): ReactElemen
   const full = width + 2 * side;
   const places = placeNames(plan);
   // The strip names the places too, but only the first two are sure to be in view.
-  const place = (weather.byDate.size === 0 || places.length > 2) && places.join(', ');
+  const hasStrip = weather.byDate.size > 0 && weather.days.length > 1;
+  const place = (!hasStrip || places.length > 2) && places.join(', ');
   const facts = [
     plan.isSample && common.sample,
     format.range(plan.startDate, plan.endDate),

@@ -10,7 +10,10 @@ import { weatherText } from '../../../i18n/texts/weather';
 import { Button } from '../../../ui/Button';
 import { box } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { TARGET } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
 import { WeatherFootnote } from '../WeatherFootnote';
+import { WeatherLine } from '../WeatherLine';
 import { ExpectationSheet } from './ExpectationSheet';
 import { WeatherStrip } from './WeatherStrip';
 
@@ -37,7 +40,18 @@ export const PlanWeather = memo(function PlanWeather({ planId, weather }: { plan
 
   return (
     <View style={styles.weather}>
-      {isKnown && <WeatherStrip days={days} onExpect={setExpecting} />}
+      {isKnown && weather.days.length > 1 && <WeatherStrip days={days} onExpect={setExpecting} />}
+      {weather.days.length === 1 && first.weather && (
+        <View role="group" aria-label={text.weather}>
+          {first.weather.source === 'forecast' ? (
+            <WeatherLine weather={first.weather} />
+          ) : (
+            <Touchable onPress={() => setExpecting(first.date)} style={styles.ownDay}>
+              <WeatherLine weather={first.weather} />
+            </Touchable>
+          )}
+        </View>
+      )}
       {notes.map(note => (
         <Text key={String(note)} role="status" variant={isKnown ? 'caption' : 'small'} tone="muted">
           {note}
@@ -71,4 +85,8 @@ export const PlanWeather = memo(function PlanWeather({ planId, weather }: { plan
   );
 });
 
-const styles = StyleSheet.create({ weather: { marginTop: 14, gap: 2 }, links: { columnGap: 20 } });
+const styles = StyleSheet.create({
+  weather: { marginTop: 14, gap: 2 },
+  links: { columnGap: 20 },
+  ownDay: { minHeight: TARGET, marginTop: -12, justifyContent: 'center', borderRadius: 12 },
+});

@@ -3,13 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { usePlanWeather, useWeatherRefresh } from '../../../data/weather/usePlanWeather';
 import type { IsoDate } from '../../../domain/dates';
 import type { Plan } from '../../../domain/model';
-import { dayWeatherWords } from '../../../i18n/weatherWords';
-import { Icon } from '../../../ui/Icon';
-import { box } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
 import { ON_TAG } from '../../../ui/theme';
-import { weatherIcon } from '../../../ui/weatherIcons';
 import { WeatherFootnote } from '../WeatherFootnote';
+import { WeatherLine } from '../WeatherLine';
 
 export function TodayWeather({ plan, today }: { plan: Plan; today: IsoDate }): ReactElement | null {
   const planWeather = usePlanWeather(plan);
@@ -18,12 +14,7 @@ export function TodayWeather({ plan, today }: { plan: Plan; today: IsoDate }): R
   if (!weather) return null;
   return (
     <View style={styles.weather}>
-      <View style={box.row}>
-        <Icon of={weatherIcon(weather)} size={22} />
-        <Text variant="small" font="medium" style={box.shrink}>
-          {dayWeatherWords(weather)}
-        </Text>
-      </View>
+      <WeatherLine weather={weather} />
       {weather.source === 'forecast' && <WeatherFootnote fetchedAt={planWeather.fetchedAt} />}
     </View>
   );

@@ -1,0 +1,11 @@
+import { expect, test } from 'vitest';
+import { rainWords } from './weatherWords';
+
+test.each([
+  ['forecast', 4, 61, '82% rain'],
+  ['forecast', -3, 73, '82% snow'],
+  ['forecast', -1, 66, '82% rain'],
+  ['typical', -3, null, '≈82% snow'],
+] as const)('a wet %s day of %i° with code %s reads “%s”', (source, high, code, words) => {
+  expect(rainWords({ source, high, low: -8, rainChance: 82, code, feel: null })).toBe(words);
+});
