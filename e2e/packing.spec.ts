@@ -173,7 +173,7 @@ test('socks for ten days are 10, then 5 with a wash, and 7 by hand survives Rege
 test('a bag of "2,1" kg with three tees, jeans and a coat worn to travel weighs 3.15 kg', async ({ page }) => {
   await tripWith(page, [['White tee', 'Light jeans', 'Wool coat'], ['Light jeans']]);
   await packingMenu(page, 'Edit items');
-  await (await reach(page, button(page, 'Edit White tee'))).click();
+  await (await reach(page, button(page, /^Edit: White tee/))).click();
   await button(page, 'More: Quantity').dblclick();
   await button(sheet(page), 'Done').click();
   await setBag(page, { empty: '2100' });

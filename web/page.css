@@ -1,11 +1,13 @@
 :root {
   --page: #faf9f6;
+  --ink: #171a26;
   --thread: #2238c4;
 }
 
 @media (prefers-color-scheme: dark) {
   :root {
     --page: #12141c;
+    --ink: #f3f1eb;
     --thread: #a3b1ff;
   }
 }
@@ -34,6 +36,13 @@ body {
 :focus-visible {
   outline: 2px solid var(--thread);
   outline-offset: 2px;
+}
+
+/* Keeps the pale ring visible on a pale tag. */
+@media (prefers-color-scheme: dark) {
+  :focus-visible {
+    box-shadow: 0 0 0 5px var(--page);
+  }
 }
 
 /* The navigator hides a covered screen with `display: none`, which throws its layout away. This keeps it for the way back. */

@@ -1,12 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { keepFocus } from '../platform/keepFocus';
+import { withdrawQuestion } from './confirm';
 import { box, type Measure, useLayout } from './layout';
 import { useColours } from './theme';
 
 /** The frame of every screen: clear of the status bar, and above the keyboard. */
 export function Screen({ children, underStatusBar }: { children: ReactNode; underStatusBar?: boolean }): ReactElement {
   const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    keepFocus();
+    // The browser's Back can take a screen away from under its own question.
+    return withdrawQuestion;
+  }, []);
   return (
     <KeyboardAvoidingView
       role="main"
@@ -18,12 +25,14 @@ export function Screen({ children, underStatusBar }: { children: ReactNode; unde
   );
 }
 
+export type BodyHandle = ComponentRef<typeof ScrollView>;
+
 /** Scrolling content between the gutters, spaced as a form. */
 export function Body({
   measure,
   contentContainerStyle,
   ...rest
-}: ScrollViewProps & { measure?: Measure }): ReactElement {
+}: ScrollViewProps & { measure?: Measure; ref?: Ref<BodyHandle> }): ReactElement {
   const { side } = useLayout(measure);
   const { bottom } = useSafeAreaInsets();
   return (

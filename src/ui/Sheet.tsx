@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { X } from 'lucide-react-native';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -42,6 +43,9 @@ export function Sheet({ title, onClose, footer, tall, children }: Props): ReactE
   useEffect(() => {
     Animated.timing(shown, { toValue: 1, duration: 160, useNativeDriver: NATIVE_DRIVER }).start();
   }, [shown]);
+  // A tapped reminder or the browser's Forward may cover the screen that it belongs to.
+  const screen = use(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
 
   return (
     <Overlay label={title} onDismiss={onClose}>

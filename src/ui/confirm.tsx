@@ -17,9 +17,12 @@ interface Question {
 
 const useQuestion = create<{ open: (Question & { answer: (yes: boolean) => void }) | null }>(() => ({ open: null }));
 
+/** Closes the open question as if it had been cancelled. */
+export const withdrawQuestion = (): void => useQuestion.getState().open?.answer(false);
+
 /** Asks, and resolves with whether to go ahead. */
 export function confirm(question: Question): Promise<boolean> {
-  useQuestion.getState().open?.answer(false);
+  withdrawQuestion();
   return new Promise(resolve => {
     const answer = (yes: boolean) => {
       useQuestion.setState({ open: null });

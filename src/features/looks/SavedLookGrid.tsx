@@ -46,7 +46,7 @@ export function SavedLookGrid({ looks, width, side, onPress }: Props): ReactElem
     const worn = text.worn(planned.get(look.id) ?? 0);
     return (
       <Touchable
-        label={[look.name, contents, worn].filter(Boolean).join('. ')}
+        label={[look.name ?? contents, worn, look.name && contents].filter(Boolean).join('. ')}
         onPress={() => onPress(look)}
         style={[styles.tile, { width: size }]}
       >

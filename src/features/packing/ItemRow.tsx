@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PackItem, Piece } from '../../domain/model';
 import type { Preset } from '../../domain/packing/kits';
 import { useText } from '../../i18n/locale';
+import { commonText } from '../../i18n/texts/common';
 import { packingText } from '../../i18n/texts/packing';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -31,7 +32,8 @@ interface Props extends ItemLine {
 }
 
 export const ItemRow = memo(function ItemRow({ item, piece, name, title, detail, editing, onToggle, onEdit }: Props) {
-  const editLabel = useText(packingText).editItem(name);
+  const text = useText(packingText);
+  const common = useText(commonText);
   const { largeText } = useLayout();
   const edit = () => onEdit(item);
   const content = {
@@ -42,7 +44,15 @@ export const ItemRow = memo(function ItemRow({ item, piece, name, title, detail,
     ),
     style: styles.row,
   };
-  if (editing) return <Row {...content} label={editLabel} onPress={edit} end={<Icon of={Pencil} tone="thread" />} />;
+  if (editing)
+    return (
+      <Row
+        {...content}
+        label={`${common.edit}: ${title}. ${detail}`}
+        onPress={edit}
+        end={<Icon of={Pencil} tone="thread" />}
+      />
+    );
   return (
     <View style={styles.middle}>
       <Row
@@ -58,7 +68,14 @@ export const ItemRow = memo(function ItemRow({ item, piece, name, title, detail,
         }
       />
       {item.manual && (
-        <IconButton icon={Ellipsis} size={18} tone="muted" label={editLabel} onPress={edit} style={styles.button} />
+        <IconButton
+          icon={Ellipsis}
+          size={18}
+          tone="muted"
+          label={text.editItem(name)}
+          onPress={edit}
+          style={styles.button}
+        />
       )}
     </View>
   );
