@@ -96,7 +96,7 @@ function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
         </Text>
       )}
       {weather && weather.source !== 'expected' && (
-        <View style={styles.credit}>
+        <View style={!largeText && styles.credit}>
           <WeatherCredit />
         </View>
       )}

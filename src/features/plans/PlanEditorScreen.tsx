@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Trash2 } from 'lucide-react-native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { today } from '../../data/clock';
 import { currentLibrary } from '../../data/library';
 import { OCCASIONS, type Plan } from '../../domain/model';
@@ -17,7 +17,7 @@ import { Chips } from '../../ui/Chips';
 import { Field, Labelled } from '../../ui/Field';
 import { NavBar } from '../../ui/NavBar';
 import { OCCASION_ICONS } from '../../ui/occasionIcons';
-import { Body, Screen } from '../../ui/Screen';
+import { Body, type BodyHandle, Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
 import type { ScreenProps } from '../routes';
 import { DraftNotice } from '../shared/DraftNotice';
@@ -45,6 +45,7 @@ function PlanEditor({ plan, original }: { plan?: Plan; original?: Plan }): React
   const deletePlan = useDeletePlan();
   const draft = useDraft(`plan/${plan?.id ?? 'new'}/${original?.id ?? ''}`, firstDraft(plan, original));
   const { value, update } = draft;
+  const body = useRef<BodyHandle>(null);
   const [wasTried, setTried] = useState(false);
   const titleError = textError(value.title, MAX_LENGTH.title, wasTried);
   const noteError = textError(value.note, MAX_LENGTH.note, false);
@@ -52,7 +53,14 @@ function PlanEditor({ plan, original }: { plan?: Plan; original?: Plan }): React
   async function save(): Promise<boolean> {
     setTried(true);
     const { dates, ...rest } = value;
-    if (!dates || textError(value.title, MAX_LENGTH.title, true) || noteError || hasTooManyStops(value)) return false;
+    if (!dates || textError(value.title, MAX_LENGTH.title, true) || hasTooManyStops(value)) {
+      body.current?.scrollTo({ y: 0 });
+      return false;
+    }
+    if (noteError) {
+      body.current?.scrollToEnd();
+      return false;
+    }
     const form = { ...rest, ...dates };
     const planId = await (plan ? saveEditedPlan(plan, form, gate) : saveNewPlan(original?.id, form, gate));
     if (planId === null) return false;
@@ -76,7 +84,7 @@ function PlanEditor({ plan, original }: { plan?: Plan; original?: Plan }): React
       >
         <Button small title={common.save} onPress={() => once(save)} />
       </NavBar>
-      <Body>
+      <Body ref={body}>
         <DraftNotice draft={draft} />
         <Segmented
           label={text.kind}

@@ -31,7 +31,7 @@ export function PlansScreen(): ReactElement {
   const navigation = useNavigation();
   const gate = useLimitGate();
   const samples = useSamples();
-  const { side } = useLayout();
+  const { side, width, largeText } = useLayout();
   const plans = usePlans();
   const today = useToday();
   const { active, past } = useMemo(() => orderPlans(plans.values(), today), [plans, today]);
@@ -72,6 +72,9 @@ export function PlansScreen(): ReactElement {
     );
   }
 
+  // A long title reaches the middle, where the large tag's thread would cross it.
+  const meetsThread = active.length > 0 && common.plans.length * (largeText ? 23 : 19) > width / 2 - 6;
+
   return (
     <Screen>
       <FlatList
@@ -84,7 +87,7 @@ export function PlansScreen(): ReactElement {
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
         renderItem={({ item }) => draw(item)}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={{ marginHorizontal: -side, marginBottom: 6 }}
+        ListHeaderComponentStyle={{ marginHorizontal: -side, marginBottom: meetsThread ? 32 : 6 }}
         contentContainerStyle={{ paddingHorizontal: side, paddingBottom: 16 }}
       />
     </Screen>

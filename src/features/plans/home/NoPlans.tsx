@@ -5,6 +5,7 @@ import { plansText } from '../../../i18n/texts/plans';
 import { Button } from '../../../ui/Button';
 import { GarmentDrawing } from '../../../ui/drawings/GarmentDrawing';
 import { EmptyState } from '../../../ui/EmptyState';
+import { useLayout } from '../../../ui/layout';
 import { TagFrame } from './TagFrame';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 
 export function NoPlans({ onCreate, onTrySample }: Props): ReactElement {
   const text = useText(plansText);
+  const { height, largeText } = useLayout();
   const picture = (
     <TagFrame occasion="vacation" end="top" width={200} minHeight={226} style={styles.tag}>
       <View style={styles.jeans}>
@@ -28,7 +30,11 @@ export function NoPlans({ onCreate, onTrySample }: Props): ReactElement {
     </TagFrame>
   );
   return (
-    <EmptyState title={text.none} hint={text.noneHint} picture={picture}>
+    <EmptyState
+      title={text.none}
+      hint={text.noneHint}
+      picture={!largeText && <View style={height < 720 && styles.small}>{picture}</View>}
+    >
       <Button title={text.create} onPress={onCreate} />
       <Button kind="outline" title={text.trySample} onPress={onTrySample} />
     </EmptyState>
@@ -36,6 +42,8 @@ export function NoPlans({ onCreate, onTrySample }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Keeps both ways to begin in view on a short screen.
+  small: { marginVertical: -56, transform: [{ scale: 0.6 }] },
   tag: { marginTop: 36, transform: [{ rotate: '-3deg' }] },
   jeans: { position: 'absolute', left: 96, top: 50, transform: [{ rotate: '4deg' }] },
   top: { position: 'absolute', left: 10, top: 50, transform: [{ rotate: '-4deg' }] },
