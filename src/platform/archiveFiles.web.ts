@@ -1,4 +1,4 @@
-import type { Archives } from './Archives';
+import type { Archives, Input } from './Archives';
 import { chooseFiles } from './chooseFiles.web';
 import { download } from './share.web';
 
@@ -8,6 +8,24 @@ async function forget(): Promise<void> {
   if (written) URL.revokeObjectURL(written);
   written = undefined;
   await (await navigator.storage.getDirectory()).removeEntry('archive').catch(() => null);
+}
+
+const BLOCK_BYTES = 2e6;
+
+/** Each slice of a file is a round trip to the browser's own process, so neighbouring reads share one. */
+function inputOf(file: File): Input {
+  let block = { start: 0, end: 0, bytes: Promise.resolve(new ArrayBuffer(0)) };
+  return {
+    size: file.size,
+    async read(offset, length) {
+      if (offset < block.start || offset + length > block.end) {
+        const end = offset + Math.max(length, BLOCK_BYTES);
+        block = { start: offset, end, bytes: file.slice(offset, end).arrayBuffer() };
+      }
+      const { start, bytes } = block;
+      return new Uint8Array(await bytes).subarray(offset - start, offset - start + length);
+    },
+  };
 }
 
 export const archiveFiles: Archives = {
@@ -33,10 +51,6 @@ export const archiveFiles: Archives = {
 
   async pick() {
     const [file] = await chooseFiles({ accept: '.zip,application/zip' });
-    if (!file) return 'cancelled';
-    return {
-      size: file.size,
-      read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-    };
+    return file ? inputOf(file) : 'cancelled';
   },
 };

@@ -17,6 +17,7 @@ import { BackupError } from './BackupError';
 import { openBackup } from './openBackup';
 import { restoreBackup } from './restoreBackup';
 import { restoreUndo } from './restoreUndo';
+import { writeBackup } from './writeBackup';
 
 const photo = (name, cutout = null) => ({ name, fingerprint: name, aspect: 0.75, cutout });
 const shirt = aPiece('shirt', { name: 'Hemd „weiß“ 👔', photo: photo('a', { shown: true, aspect: 1 }) });
@@ -133,10 +134,35 @@ test.each([
       'backup\\photos\\Thumbs.db': strToU8('x'),
     }),
   ],
+  ['a tool with long headers', files => renamed(files, name => `${'deep/'.repeat(120)}${name}`)],
 ])('a backup zipped again by %s restores', async (_, change) => {
   await newDevice();
   await restore(rezip(zip, change));
   expect(await contents()).toEqual(original);
+});
+
+test('a thousand photos are never in memory together', async () => {
+  const pieces = Array.from({ length: 1000 }, (_, index) => aPiece('hat', { photo: photo(`p${index}`) }));
+  await commit(() => ({ put: { pieces } }));
+  const picture = new Uint8Array(20_000);
+  let [held, mostHeld] = [0, 0];
+  const hold = bytes => (mostHeld = Math.max(mostHeld, (held += bytes)));
+  const chunks = [];
+  vi.spyOn(photoFiles, 'read').mockImplementation(async () => (hold(picture.length), picture));
+  await writeBackup({ append: async chunk => void (hold(-chunk.length), chunks.push(chunk)) });
+  expect(mostHeld).toBeLessThan(2e6);
+
+  vi.restoreAllMocks();
+  await newDevice();
+  const backup = await openBackup(inputOf(Buffer.concat(chunks)));
+  [held, mostHeld] = [0, 0];
+  for (const entry of backup.photos.values()) {
+    const { read } = entry;
+    entry.read = () => (hold(entry.size), read());
+  }
+  const write = vi.spyOn(photoFiles, 'write').mockImplementation(async (_, bytes) => void hold(-bytes.length));
+  await restoreBackup(backup, 'merge');
+  expect([write.mock.calls.length, mostHeld < 2e6]).toEqual([2006, true]);
 });
 
 describe('changes nothing', () => {

@@ -11,7 +11,7 @@ export interface Backup {
   createdAt: Instant;
   settings: Settings;
   library: Library;
-  /** By file name. */
+  /** By file name, in the zip's order. */
   photos: Map<string, ZipEntry>;
 }
 
@@ -48,13 +48,11 @@ export async function openBackup(input: Input): Promise<Backup> {
   const { createdAt, settings, photoFiles, pieces, looks, plans, kits } = await readManifest(root);
 
   const folder = `${root.name.slice(0, -MANIFEST_NAME.length)}photos/`;
-  const byName = new Map(entries.map(entry => [entry.name, entry]));
-  const photos = new Map<string, ZipEntry>();
-  for (const name of photoFiles) {
-    const entry = byName.get(folder + name);
-    if (!entry) throw new BackupError('damaged');
-    if (entry.size > BACKUP_LIMITS.photoBytes) throw new BackupError('tooLarge');
-    photos.set(name, entry);
-  }
+  const listed = new Set(photoFiles.map(name => folder + name));
+  const photos = new Map(
+    entries.filter(({ name }) => listed.has(name)).map(entry => [entry.name.slice(folder.length), entry]),
+  );
+  if (photos.size < listed.size) throw new BackupError('damaged');
+  if ([...photos.values()].some(({ size }) => size > BACKUP_LIMITS.photoBytes)) throw new BackupError('tooLarge');
   return { createdAt, settings, photos, library: applyChange(EMPTY_LIBRARY, { put: { pieces, looks, plans, kits } }) };
 }

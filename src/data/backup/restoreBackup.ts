@@ -11,16 +11,17 @@ import type { Backup } from './openBackup';
 import { readAhead } from './readAhead';
 import { keepRestoreUndo, restoreUndo } from './restoreUndo';
 import { photoFilesOf } from './writeBackup';
+import type { ZipEntry } from './zipDirectory';
 
 async function stagePhotos(backup: Backup, mode: RestoreMode, progress: Progress): Promise<void> {
   const { pieces } = applyChange(currentLibrary(), restoreChange(currentLibrary(), backup.library, mode));
-  const entries = [...photoFilesOf(pieces)].flatMap(name => (backup.photos.has(name) ? [name] : []));
+  const needed = photoFilesOf(pieces);
+  const entries = [...backup.photos].filter(([name]) => needed.has(name));
   const present = new Set(await photoFiles.list());
 
-  async function stage(name: string): Promise<void> {
-    const entry = backup.photos.get(name);
+  async function stage([name, entry]: [string, ZipEntry]): Promise<void> {
     // A name is never used for two pictures, so a file that is here already is the right one unless it was cut short.
-    if (!entry || (present.has(name) && ((await photoFiles.stat(name))?.size ?? 0) >= entry.size)) return;
+    if (present.has(name) && ((await photoFiles.stat(name))?.size ?? 0) >= entry.size) return;
     await photoFiles.write(name, await entry.read());
   }
   await readAhead(entries, stage, (_, __, index) => reportProgress(progress, index, entries.length));

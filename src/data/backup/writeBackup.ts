@@ -10,6 +10,9 @@ import { BACKUP_LIMITS, BackupError, type Progress, reportProgress } from './Bac
 import { FORMAT, FORMAT_VERSION, type Manifest, MANIFEST_NAME } from './manifest';
 import { readAhead } from './readAhead';
 
+/** An append costs about the same whatever its size, and most files are small. */
+const APPEND_BYTES = 1e6;
+
 export const photoFilesOf = (pieces: Library['pieces']): Set<string> =>
   new Set([...pieces.values()].flatMap(piece => (piece.photo ? filesOfPhoto(piece.photo) : [])));
 
@@ -22,21 +25,24 @@ export function writeBackup(output: Pick<Output, 'append'>, progress: Progress =
     if (names.length >= BACKUP_LIMITS.files) throw new BackupError('tooLarge');
 
     const chunks: Uint8Array[] = [];
+    let waiting = 0;
     const zip = new Zip((error, chunk) => {
       if (error) throw error;
       chunks.push(chunk);
+      waiting += chunk.length;
     });
     let size = 0;
     async function flush() {
-      const joined = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+      const joined = new Uint8Array(waiting);
+      waiting = 0;
       chunks.splice(0).reduce((offset, chunk) => (joined.set(chunk, offset), offset + chunk.length), 0);
       if ((size += joined.length) > BACKUP_LIMITS.bytes) throw new BackupError('tooLarge');
       await output.append(joined);
     }
-    function add(entry: ZipPassThrough | ZipDeflate, bytes: Uint8Array) {
+    async function add(entry: ZipPassThrough | ZipDeflate, bytes: Uint8Array) {
       zip.add(entry);
       entry.push(bytes, true);
-      return flush();
+      if (waiting >= APPEND_BYTES) await flush();
     }
 
     const included: string[] = [];

@@ -14,6 +14,7 @@ const SIGNATURE = { file: 0x04034b50, entry: 0x02014b50, end: 0x06054b50, end64:
 const END_LENGTH = 22;
 const LONGEST_COMMENT = 0xffff;
 const LONGEST_DIRECTORY = 32e6;
+const USUAL_HEADER = 512;
 const SEE_ZIP64 = 0xffffffff;
 const [STORED, DEFLATED] = [0, 8];
 
@@ -53,10 +54,13 @@ function entryAt(input: Input, directory: Uint8Array, at: number): [entry: ZipEn
 
   async function read(): Promise<Uint8Array> {
     if ((method !== STORED && method !== DEFLATED) || packedSize > 2 * size + 1024) throw new BackupError('damaged');
-    const headerBytes = await input.read(offset, 30);
-    if (headerBytes.length < 30) throw new BackupError('damaged');
-    const header = numbers(headerBytes);
-    const packed = await input.read(offset + 30 + header.u16(26) + header.u16(28), packedSize);
+    // One read gets both the header, whose length is only known from itself, and the data.
+    const both = await input.read(offset, USUAL_HEADER + packedSize);
+    if (both.length < 30) throw new BackupError('damaged');
+    const header = numbers(both);
+    const start = 30 + header.u16(26) + header.u16(28);
+    const packed =
+      start <= USUAL_HEADER ? both.subarray(start, start + packedSize) : await input.read(offset + start, packedSize);
     const bytes = method === STORED ? packed : inflated(packed, size);
     if (bytes.length !== size || crc32(bytes) >>> 0 !== checksum) throw new BackupError('damaged');
     return bytes;
