@@ -39,6 +39,7 @@ onmessage = async ({ data: [id, job, parameters] }: MessageEvent<[number, keyof 
     const result: unknown = await (jobs[job] as (...parameters: never[]) => unknown)(...parameters);
     postMessage({ id, result });
   } catch (error) {
-    postMessage({ id, error: [error, cause].filter(Boolean).join(', ') });
+    // A write that the browser cuts short has run out of space.
+    postMessage({ id, error: [error, cause].join(' ').replace('Unknown write() failure', 'out of space') });
   }
 };
