@@ -52,7 +52,7 @@ test.each(['ios', 'android'])('codegen writes the bindings of every library for 
 
 test('the patches fit the installed versions', () => {
   for (const patch of globSync('patches/*.patch')) {
-    const [, name, version] = patch.match(/patches\/(.+)\+(.+)\.patch/);
+    const [, name, version] = patch.replace(/(@[^+]+)\+/, '$1/').match(/patches\/(.+)\+(.+)\.patch/);
     expect(manifestOf(name).version).toBe(version);
     const files = [...readFileSync(patch, 'utf8').matchAll(/^\+\+\+ b\/(.+)/gm)].map(([, file]) => file);
     expect(files.filter(file => !existsSync(file))).toEqual([]);
