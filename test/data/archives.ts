@@ -9,5 +9,5 @@ export const inputOf = bytes => ({
 export async function backupBytes(progress = {}) {
   const chunks = [];
   await writeBackup({ append: async chunk => void chunks.push(chunk) }, progress);
-  return new Uint8Array(Buffer.concat(chunks));
+  return new Uint8Array(await new Blob(chunks).arrayBuffer());
 }

@@ -1,0 +1,83 @@
+import { isDeepStrictEqual } from 'node:util';
+import { expect, test } from 'vitest';
+import { keepRestoreUndo } from '../../src/data/backup/restoreUndo';
+import { RECORDS } from '../../src/data/backup/manifest';
+import { database } from '../../src/data/database/database';
+import { readLibrary } from '../../src/data/database/readLibrary';
+import { currentLibrary } from '../../src/data/library';
+import { openData } from '../../src/data/openData';
+import { sweepPhotos } from '../../src/data/photos/sweepPhotos';
+import { photoFilesOf } from '../../src/data/backup/writeBackup';
+import { offerUndo } from '../../src/data/undoOffer';
+import { changeBetween } from '../../src/domain/change';
+import { sortSlots } from '../../src/domain/plans/slots';
+import { photoFiles } from '../../src/platform/photoFiles';
+import { filesAmiss, randomUser } from './randomUser';
+
+const SEEDS = Number(process.env.MODEL_SEEDS ?? 6);
+const ACTIONS = 500;
+
+const isDistinct = values => new Set(values).size === values.length;
+
+function planFaults(plan, { pieces, looks }) {
+  const within = date => date >= plan.startDate && date <= plan.endDate;
+  const listed = plan.items.flatMap(item => item.pieceId ?? []);
+  const pinned = plan.pins.map(pin => pin.pieceId);
+  const stopDates = plan.stops.map(stop => stop.startDate);
+  const rules = {
+    'every look exists': plan.slots.every(slot => slot.lookId === null || looks.has(slot.lookId)),
+    'every piece exists': [...listed, ...pinned].every(id => pieces.has(id)),
+    'no piece is listed or pinned twice': isDistinct(listed) && isDistinct(pinned),
+    'slots are in order': sortSlots(plan.slots).every((slot, index) => slot === plan.slots[index]),
+    'a date has one day': isDistinct(plan.slots.filter(slot => slot.kind === 'day').map(slot => slot.date)),
+    'dates lie in the plan': [...stopDates, ...plan.washDates, ...plan.expectations.map(day => day.date)].every(within),
+    'stops follow each other': stopDates.every((date, index) =>
+      index ? date > stopDates[index - 1] : date === plan.startDate,
+    ),
+  };
+  return Object.keys(rules).filter(rule => !rules[rule]);
+}
+
+/** The quick comparison first, as there are thousands. */
+function expectSame(actual, expected, where) {
+  if (!isDeepStrictEqual(actual, expected)) expect(actual, where).toEqual(expected);
+}
+
+async function check(before, { name, expected, again }, where) {
+  const after = currentLibrary();
+  const { put, remove } = changeBetween(before, after);
+  expectSame(await readLibrary(database()), after, `${where}: stored as shown`);
+  if (expected) expectSame(after, expected, `${where}: back to what it was`);
+  if (name === 'merge') expect(Object.values(remove).flat(), `${where}: removes nothing`).toEqual([]);
+  if (again) expect.fail(`${where}: restoring again changed something`);
+
+  const unfit = Object.entries(put).flatMap(([kind, records]) =>
+    records.flatMap(record => RECORDS[kind].safeParse(record).error?.issues ?? []),
+  );
+  const lookFaults = [...after.looks.values()].filter(look => !look.pieceIds.every(id => after.pieces.has(id)));
+  const planProblems = [...after.plans.values()].flatMap(plan => planFaults(plan, after));
+  const files = name === 'sweep' || put.pieces.length > 0 ? await filesAmiss(after) : [];
+  expectSame([...unfit, ...lookFaults, ...planProblems, ...files], [], where);
+}
+
+test.each(Array.from({ length: SEEDS }, (_, index) => index + 1))(
+  `${ACTIONS} random actions keep every invariant, seed %i`,
+  async seed => {
+    await openData();
+    const user = randomUser(seed);
+    const done = new Set();
+    for (let step = 1; step <= ACTIONS; step++) {
+      const before = currentLibrary();
+      const action = await user.act();
+      await check(before, action, `step ${step}, ${action.name}`);
+      done.add(action.name);
+    }
+    expect(done.size).toBeGreaterThan(30);
+
+    offerUndo(null);
+    await keepRestoreUndo(null);
+    await sweepPhotos();
+    expect(new Set(await photoFiles.list())).toEqual(photoFilesOf(currentLibrary().pieces));
+    expect(await database().run('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+  },
+);

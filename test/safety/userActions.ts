@@ -1,0 +1,115 @@
+import { addDays, eachDay } from '../../src/domain/dates';
+import { saveLook } from '../../src/domain/looks/saveLook';
+import { DRESS_CODES, FEELS, OCCASIONS } from '../../src/domain/model';
+import * as list from '../../src/domain/packing/editList';
+import { BUILT_IN_KITS, kitItems } from '../../src/domain/packing/kits';
+import { regenerate } from '../../src/domain/packing/regenerate';
+import { saveKit } from '../../src/domain/packing/saveKit';
+import { acceptLooks } from '../../src/domain/planner/acceptLooks';
+import { togglePin } from '../../src/domain/planner/togglePin';
+import { copyPlan } from '../../src/domain/plans/copyPlan';
+import { createPlan, newSlot } from '../../src/domain/plans/createPlan';
+import { editPlan } from '../../src/domain/plans/editPlan';
+import { revisePlan } from '../../src/domain/plans/revisePlan';
+import { clearSlot, deletePlan, deleteSlot, moveSlot, putSlot } from '../../src/domain/plans/slots';
+import { removeSamples } from '../../src/domain/samples/removeSamples';
+import { addSampleTrip } from '../../src/domain/samples/sampleTrip';
+import { savePiece } from '../../src/domain/wardrobe/editPieces';
+import { COLOURS, GARMENT_TYPES, GARMENTS } from '../../src/domain/wardrobe/garments';
+import { samplesText } from '../../src/i18n/texts/samples';
+
+const TEXTS = ['Tram 28', '007', '1e3', 'null', '{"a":[1]}', `"'; --\\`, 'Größe 👩‍👩‍👧', '東京', 'a\u0000b', 'two\nlines'];
+const POSITIONS = [
+  null,
+  { latitude: 0, longitude: -78.52495, timezone: 'America/Guayaquil' },
+  { latitude: 1 / 3, longitude: 179.99999999999997, timezone: 'Pacific/Fiji' },
+];
+
+export function pieceForm({ one, maybe }, photo = null) {
+  const type = one(GARMENT_TYPES);
+  return { ...GARMENTS[type], name: one(TEXTS), type, colour: maybe(one(COLOURS)), photo };
+}
+
+function planForm({ below, one, maybe }, stamp) {
+  const startDate = addDays('2028-02-24', below(10));
+  const stop = () => ({
+    id: stamp.newId(),
+    name: one(TEXTS),
+    region: maybe('Pichincha'),
+    country: maybe('Fiji'),
+    position: one(POSITIONS),
+    startDate: addDays(startDate, below(5)),
+  });
+  const kind = one(['trip', 'trip', 'event']);
+  const endDate = addDays(startDate, kind === 'trip' ? below(7) : 0);
+  return {
+    kind,
+    startDate,
+    endDate,
+    title: one(TEXTS),
+    note: one(TEXTS),
+    occasion: one(OCCASIONS),
+    stops: Array.from({ length: below(3) }, stop),
+  };
+}
+
+/** What the screens could ask for now, by name, each with details picked by chance. */
+export function userActions(library, dice) {
+  const { below, one, some, maybe, flip } = dice;
+  const { pieces, looks, plans, kits } = library;
+  const pieceIds = some(pieces.keys(), 4);
+  const [look, plan, kit] = [one(looks.values()), one(plans.values()), one(kits.values())];
+  const slot = plan && one(plan.slots);
+  const item = plan && one(plan.items);
+  const date = plan && one(eachDay(plan.startDate, plan.endDate));
+  const edit = change => editPlan(plan.id, change);
+  const hasRoom = plans.size < 4;
+  const lines = some(TEXTS, 3).map(text => ({ text, quantity: maybe(1 + below(9)) }));
+  const details = () => ({ date, label: maybe(one(TEXTS)), time: maybe('09:30'), dressCode: maybe(one(DRESS_CODES)) });
+  const lookForm = { name: maybe(one(TEXTS)), pieceIds, sourceId: one([null, slot?.lookId ?? null, look?.id ?? null]) };
+
+  const actions = {
+    addPiece: pieces.size < 40 && ((_, stamp) => savePiece(undefined, pieceForm(dice), stamp)),
+    deletePieces: pieces.size > 5 && (() => ({ remove: { pieces: pieceIds } })),
+    addSamples: below(4) === 0 && ((_, stamp) => addSampleTrip(library, stamp, '2028-02-20', samplesText.de)),
+    removeSamples,
+    createPlan: hasRoom && ((_, stamp) => ({ put: { plans: [createPlan(planForm(dice, stamp), stamp)] } })),
+    saveKit: saveKit({ id: kits.size > 1 ? kit.id : null, name: one(TEXTS), lines, source: kit?.items ?? [] }, {}),
+    deleteKit: kit && (() => ({ remove: { kits: [kit.id] } })),
+    ...(look && {
+      renameLook: () => ({ put: { looks: [{ ...look, name: maybe(one(TEXTS)) }] } }),
+      deleteLook: () => ({ remove: { looks: [look.id] } }),
+    }),
+    ...(plan && {
+      revisePlan: edit((_, __, stamp) => revisePlan(plan, planForm(dice, stamp), stamp).plan),
+      copyPlan: hasRoom && ((_, stamp) => ({ put: { plans: [copyPlan(plan, planForm(dice, stamp), stamp)] } })),
+      deletePlan: plans.size > 2 && deletePlan(plan.id),
+      addMoment: edit((_, __, stamp) => putSlot(plan, { ...newSlot('moment', date, stamp), ...details() })),
+      expectWeather: edit(() => ({ ...plan, expectations: [{ date, feel: one(FEELS), wet: flip() }] })),
+      acceptLooks: acceptLooks(plan.id, new Map(plan.slots.map(({ id }) => [id, some(pieces.values(), 3)]))),
+      pin: pieceIds[0] && edit(togglePin(pieceIds[0], one(['bring', 'leave']))),
+      regenerate: edit(regenerate),
+      addThings: edit(list.addThings(kit?.items ?? kitItems(one(BUILT_IN_KITS)), {})),
+      addSpares: edit(list.addSpares(pieceIds)),
+      setWorn: edit(list.setWorn(pieceIds, flip())),
+      untickAll: edit(list.untickAll),
+      toggleWashDay: edit(list.toggleWashDay(date)),
+      closeOffer: edit(() => list.closeOffer(plan, one(BUILT_IN_KITS))),
+      setBag: edit(() => ({ ...plan, emptyBagGrams: maybe(2100), bagLimitGrams: maybe(7000), remind: flip() })),
+    }),
+    ...(slot && {
+      saveLook: saveLook(plan.id, slot.id, lookForm, flip()),
+      editSlot: edit(() => putSlot(plan, { ...slot, ...details(), ...(slot.kind === 'day' && { date: slot.date }) })),
+      moveSlot: edit(() => moveSlot(plan, slot.id, below(4))),
+      clearSlot: clearSlot(plan.id, slot.id),
+      deleteSlot: deleteSlot(plan.id, slot.id),
+    }),
+    ...(item && {
+      tick: edit(list.toggleItem(item.id)),
+      changeItem: edit(list.changeItem(item.id, { quantity: maybe(1 + below(99)), perDay: flip() })),
+      removeItem: edit(list.removeItem(item.id)),
+      answerUnpack: item.state === 'unpack' && edit(one([list.takeOut, list.keepAsSpare])(item.id)),
+    }),
+  };
+  return Object.entries(actions).filter(([, action]) => action);
+}
