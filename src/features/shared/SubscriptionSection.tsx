@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../data/clock';
 import { useLibrary } from '../../data/library';
@@ -10,9 +10,8 @@ import { useFormat, useText } from '../../i18n/locale';
 import { premiumText } from '../../i18n/texts/premium';
 import { Button } from '../../ui/Button';
 import { useLayout } from '../../ui/layout';
-import { TagShape } from '../../ui/TagShape';
+import { TagFrame } from '../../ui/TagFrame';
 import { Text } from '../../ui/Text';
-import { ON_TAG, TAG_COLOURS, Theme, useColours } from '../../ui/theme';
 import { Title } from '../../ui/Title';
 import { manageSubscription } from './manageSubscription';
 
@@ -42,38 +41,25 @@ export function SubscriptionSection(): ReactElement {
   const navigation = useNavigation();
   const isFree = useStanding() === 'free';
   const status = useStatus();
-  const { page } = useColours();
   const { width } = useLayout();
-  const [height, setHeight] = useState(MIN_HEIGHT);
   return (
-    <Theme value={ON_TAG}>
-      <View style={styles.tag} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
-        <TagShape
-          width={width}
-          height={height}
-          end="left"
-          colour={isFree ? TAG_COLOURS.other : TAG_COLOURS.vacation}
-          ground={page}
-        />
-        <View style={styles.top}>
-          <Title level={2}>{isFree ? text.free : text.premium}</Title>
-          {isFree ? (
-            <Button small title={text.get} onPress={() => navigation.navigate('Paywall')} />
-          ) : (
-            <Button small kind="outline" title={text.manage} onPress={manageSubscription} />
-          )}
-        </View>
-        <Text variant="small" tone="muted">
-          {status}
-        </Text>
+    <TagFrame occasion={isFree ? 'other' : 'vacation'} end="left" width={width} minHeight={90} style={styles.tag}>
+      <View style={styles.top}>
+        <Title level={2}>{isFree ? text.free : text.premium}</Title>
+        {isFree ? (
+          <Button small title={text.get} onPress={() => navigation.navigate('Paywall')} />
+        ) : (
+          <Button small kind="outline" title={text.manage} onPress={manageSubscription} />
+        )}
       </View>
-    </Theme>
+      <Text variant="small" tone="muted">
+        {status}
+      </Text>
+    </TagFrame>
   );
 }
 
-const MIN_HEIGHT = 90;
-
 const styles = StyleSheet.create({
-  tag: { minHeight: MIN_HEIGHT, paddingLeft: 44, paddingRight: 16, paddingTop: 8, paddingBottom: 16 },
+  tag: { paddingLeft: 44, paddingRight: 16, paddingTop: 8, paddingBottom: 16 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: 8 },
 });

@@ -21,7 +21,7 @@ import { Title, titleSize } from '../../../ui/Title';
 import { Touchable } from '../../../ui/Touchable';
 import { usePlanContents } from '../../shared/usePlanContents';
 import { StaleLine } from './StaleLine';
-import { TagFrame } from './TagFrame';
+import { TagFrame } from '../../../ui/TagFrame';
 import { TodayWeather } from './TodayWeather';
 
 /** The next plan. While it is under way, it shows today's look and weather. */

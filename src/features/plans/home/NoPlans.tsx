@@ -6,7 +6,7 @@ import { Button } from '../../../ui/Button';
 import { GarmentDrawing } from '../../../ui/drawings/GarmentDrawing';
 import { EmptyState } from '../../../ui/EmptyState';
 import { useLayout } from '../../../ui/layout';
-import { TagFrame } from './TagFrame';
+import { TagFrame } from '../../../ui/TagFrame';
 
 interface Props {
   onCreate: () => unknown;

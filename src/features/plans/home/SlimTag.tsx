@@ -14,7 +14,7 @@ import { Title } from '../../../ui/Title';
 import { Touchable } from '../../../ui/Touchable';
 import { usePlanContents } from '../../shared/usePlanContents';
 import { StaleLine } from './StaleLine';
-import { TagFrame } from './TagFrame';
+import { TagFrame } from '../../../ui/TagFrame';
 
 export const SlimTag = memo(function SlimTag({ plan }: { plan: Plan }) {
   const common = useText(commonText);

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, type StyleProp, View, type ViewStyle } from 'react-native';
-import type { Occasion } from '../../../domain/model';
-import { TagShape } from '../../../ui/TagShape';
-import { ON_TAG, TAG_COLOURS, Theme, useColours } from '../../../ui/theme';
+import type { Occasion } from '../domain/model';
+import { TagShape } from './TagShape';
+import { ON_TAG, TAG_COLOURS, Theme, useColours } from './theme';
 
 interface Props {
   occasion: Occasion;
