@@ -44,6 +44,12 @@ export class AnchorScout {
     const lasting = [...new Set(worn)].filter(item => item.wears >= suitcase.open.length);
     if (lasting.length === 0) return null;
     const { role } = dice.pick(lasting);
+    // Where some must go undressed anyway, it may as well be those for whom one anchor is packed.
+    const pool = suitcase.pool[role]!;
+    if (pool.length > 1 && suitcase.open.some(wearer => wearer.outfit === null) && dice.fraction() < 0.4) {
+      const dropped = dice.pick(pool);
+      return { role, anchors: pool.filter(anchor => anchor !== dropped), outsiderFactor: 10_000 };
+    }
     const claims = suitcase.open.flatMap((wearer): Claim[] => {
       const item = wearer.outfit?.find(each => each.role === role);
       return item ? [{ wearer, shelf: wearer.shapes.flat().find(shelf => shelf.costs[item.id]! < NEVER)! }] : [];

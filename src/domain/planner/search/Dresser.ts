@@ -26,12 +26,12 @@ export class Dresser {
     this.shortlister = shortlister;
   }
 
-  /** Null where going without is cheaper than anything it finds. */
-  choose(wearer: Wearer): Stock[] | null {
+  /** Null where it finds nothing priced below `ceiling`. */
+  choose(wearer: Wearer, ceiling: number): Stock[] | null {
     const { shapes } = wearer;
     const choice = ++this.choice;
     this.best = null;
-    this.bestPrice = this.suitcase.problem.emptyCost;
+    this.bestPrice = ceiling;
     for (let index = 0; index < shapes.length; index++) {
       const shape = (this.shape = shapes[index]!);
       const surcharge = shape[0]!.role === this.leaning.shunnedRole ? this.leaning.surcharge : 0;

@@ -5,6 +5,9 @@ import type { Leaning } from './Leaning';
 import { Shortlister, type Changeover } from './Shortlister';
 import type { Suitcase } from './Suitcase';
 
+/** How far a shortlist's shaken prices may overstate an outfit's true cost. */
+const PRICE_MARGIN = 400;
+
 const hasSpareWears = (item: Stock) => item.share > 0 && item.uses < item.wears;
 
 /** The moves of the search. Each undresses some wearers and dresses them again. */
@@ -106,12 +109,14 @@ export class Rearranger {
   /** Dresses all who wait. Gives up, with false, as soon as the cost cannot end within the limit. */
   private refill(borrows: number, limit: number): boolean {
     const { suitcase, shortlister, dice, waiting } = this;
+    const { emptyCost } = suitcase.problem;
+    let room = limit - this.leaning.costOf(suitcase) + waiting.length * emptyCost;
     dice.shuffle(waiting);
     for (let wearer = waiting.pop(); wearer !== undefined; wearer = waiting.pop()) {
       shortlister.waiting &= ~wearer.bit;
       shortlister.mayBorrow = borrows > 0;
       shortlister.cursor = dice.below(TABLE_MASK);
-      const outfit = this.dresser.choose(wearer);
+      const outfit = this.dresser.choose(wearer, Math.min(emptyCost, room + PRICE_MARGIN) | 0);
       if (outfit !== null) {
         for (let index = 0; shortlister.mayBorrow && index < outfit.length; index++) {
           if (outfit[index]!.usesByPeriod[wearer.period]! < outfit[index]!.wears) continue;
@@ -121,7 +126,8 @@ export class Rearranger {
         suitcase.dress(wearer, outfit, this.dresser.ownCost);
       }
       suitcase.work += 35;
-      if (this.leaning.costOf(suitcase) - waiting.length * suitcase.problem.emptyCost > limit) return false;
+      room = limit - this.leaning.costOf(suitcase) + waiting.length * emptyCost;
+      if (room < 0) return false;
     }
     return true;
   }
