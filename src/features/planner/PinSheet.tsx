@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { usePieces } from '../../data/library';
 import type { Piece, Pin, Plan } from '../../domain/model';
 import { togglePin } from '../../domain/planner/togglePin';
@@ -40,11 +40,14 @@ export function PinSheet({ plan, rule, proposed, onClose }: Props): ReactElement
       ]),
     ];
   });
+  // The sheet rises at once, and its pictures follow.
+  const isDrawn = useDeferredValue(true, false);
+  const width = useSheetWidth();
   const planId = plan.id;
   const toggle = useCallback((piece: Piece) => saveChange(editPlan(planId, togglePin(piece.id, rule))), [planId, rule]);
   return (
     <Sheet tall title={text[rule]} onClose={onClose} footer={<Button title={common.done} onPress={onClose} />}>
-      <PieceGrid pieces={pieces} width={useSheetWidth()} side={GUTTER} selected={selected} onPress={toggle} />
+      {isDrawn && <PieceGrid pieces={pieces} width={width} side={GUTTER} selected={selected} onPress={toggle} />}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { ArrowLeftRight, House, Pin as PinIcon } from 'lucide-react-native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Piece, Pin } from '../../domain/model';
 import { alternativesFor } from '../../domain/planner/alternativesFor';
@@ -78,10 +78,12 @@ function Alternatives({ trip, look, old, onSwap, onClose }: Omit<Props, 'name'> 
 export function SwapSheet({ name, ...props }: Props): ReactElement {
   const text = useText(plannerText);
   const [old, setOld] = useState<Piece | null>(null);
+  // The sheet answers at once, and the alternatives follow.
+  const isRanked = useDeferredValue(old) === old;
   if (old && props.look.outing.pieces.includes(old)) {
     return (
       <Sheet tall title={old.name} onClose={() => setOld(null)}>
-        <Alternatives old={old} {...props} />
+        {isRanked && <Alternatives old={old} {...props} />}
       </Sheet>
     );
   }
