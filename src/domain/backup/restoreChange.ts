@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { applyChange, changeBetween, type FullChange } from '../change';
 import type { Library, Look } from '../model';
-import { hasSamples, removeSamples } from '../samples/removeSamples';
+import { removeSamples } from '../samples/removeSamples';
 
 export type RestoreMode = 'merge' | 'replace';
 
@@ -13,7 +13,9 @@ function settled<T extends { id: string }>(wanted: Iterable<T>, present: Readonl
 }
 
 function merged(device: Library, whole: Library): Library {
-  const backup = hasSamples(device) ? applyChange(whole, removeSamples(whole)) : whole;
+  // One set of samples is enough. Any sample counts, needed or not, or else a second merge could decide otherwise.
+  const hasSamples = [...device.pieces.values(), ...device.plans.values()].some(record => record.isSample);
+  const backup = hasSamples ? applyChange(whole, removeSamples(whole)) : whole;
   const missing = <T extends { id: string }>(theirs: ReadonlyMap<string, T>, ours: ReadonlyMap<string, T>) =>
     [...theirs.values()].filter(each => !ours.has(each.id));
 
