@@ -2,11 +2,11 @@ import { changeBetween, EMPTY_LIBRARY } from '../domain/change';
 import { archiveFiles } from '../platform/archiveFiles';
 import { forgetCaptures } from '../platform/capturedFiles';
 import { photoFiles } from '../platform/photoFiles';
-import { setAsideFiles } from '../platform/setAsideFiles';
 import { listDocuments, writeDocument } from './documents';
 import { stopImport } from './importPhotos';
 import { commit } from './library';
 import { queryClient } from './queryClient';
+import { forgetSetAside } from './renewDatabase';
 import { offerUndo } from './undoOffer';
 
 /** Rows first, then files, so that no piece is ever left without its photo. Premium and the settings stay. */
@@ -20,7 +20,7 @@ export async function deleteAllData(): Promise<void> {
   }
   queryClient.removeQueries({ queryKey: ['places'] });
   for (const file of await photoFiles.list()) await photoFiles.remove(file);
-  await setAsideFiles.forget();
+  await forgetSetAside();
   await forgetCaptures();
   await archiveFiles.forget();
 }

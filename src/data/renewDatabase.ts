@@ -26,3 +26,9 @@ export async function renewDatabase(readable: Library): Promise<void> {
     .finally(() => successor.close());
   await setAsideFiles.replace(DATABASE_NAME, SUCCESSOR);
 }
+
+/** Also removes a successor that never took over. */
+export async function forgetSetAside(): Promise<void> {
+  await setAsideFiles.discard(SUCCESSOR);
+  await setAsideFiles.forget();
+}

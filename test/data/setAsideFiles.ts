@@ -13,5 +13,5 @@ export const setAsideFiles = {
     renameSync(pathOf(successor), pathOf(name));
   },
   discard: async name => [`${name}-journal`, name].forEach(file => rmSync(pathOf(file), { force: true })),
-  forget: async () => void (sqliteControl.folder && rmSync(pathOf('set-aside'), { recursive: true, force: true })),
+  forget: async () => rmSync(pathOf('set-aside'), { recursive: true, force: true }),
 };

@@ -79,6 +79,10 @@ test('one damaged table does not take the others with it', async () => {
   await writeDocument('account', 'entitlement', 'paid');
   await spoilFirstPageOf('packItems');
   await expect(start()).rejects.toThrow();
+  // The screen reads again whenever this changes.
+  const { error } = useDamage.getState();
+  await readableLibrary();
+  expect(useDamage.getState().error).toBe(error);
   await mend();
   const withoutLists = new Map([...plans].map(([id, plan]) => [id, { ...plan, items: [] }]));
   expect(currentLibrary()).toMatchObject({ pieces, looks, plans: withoutLists });
