@@ -61,16 +61,22 @@ test('a damaged database is mended while it can be read, and set aside when it c
 });
 
 test('a file that is busy for a moment costs nothing', async ({ page, context }) => {
-  await leave(page);
-  const hold = async () => void (globalThis.stream = await (await databaseFile()).createWritable());
-  await expect(() => page.evaluate(hold)).toPass();
-
-  const app = await context.newPage();
-  await app.goto('/');
-  await expect(app.getByRole('heading', { name: 'Your data didn’t open' })).toBeVisible();
-  await page.evaluate(() => stream.abort());
-  await button(app, 'Try again').click();
-  await expect(trip(app)).toBeVisible();
+  function refuseOnce() {
+    const open = FileSystemFileHandle.prototype.createSyncAccessHandle;
+    let calls = 0;
+    FileSystemFileHandle.prototype.createSyncAccessHandle = function () {
+      const refusal = new DOMException('Busy', 'NoModificationAllowedError');
+      return ++calls === 3 ? Promise.reject(refusal) : open.call(this);
+    };
+  }
+  await context.route('**/sqliteWorker*.js', async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: `(${refuseOnce})();${await response.text()}` });
+  });
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Your data didn’t open' })).toBeVisible();
+  await button(page, 'Try again').click();
+  await expect(trip(page)).toBeVisible();
 });
 
 test('a used-up quota is called a full disk, and loses nothing', async ({ page, context, baseURL }) => {
