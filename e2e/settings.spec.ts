@@ -69,3 +69,20 @@ test('a screen that fails shows a way back, as does an address that leads nowher
   await button(page, 'Go to Plans').click();
   await expect(page.getByText('No plans yet')).toBeVisible();
 });
+
+test('the browser’s Back and Forward walk the tabs and screens', async ({ page }) => {
+  const selected = page.getByRole('tab', { selected: true });
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Wardrobe' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Privacy').click();
+  await expect(page).toHaveURL(/privacy$/);
+  await page.goBack();
+  await expect(selected).toHaveText('Settings');
+  await page.goBack();
+  await expect(selected).toHaveText('Wardrobe');
+  await page.goBack();
+  await expect(selected).toHaveText('Plans');
+  await page.goForward();
+  await expect(selected).toHaveText('Wardrobe');
+});

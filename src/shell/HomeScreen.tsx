@@ -3,7 +3,7 @@ import { memo, type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlansScreen } from '../features/plans/PlansScreen';
 import type { ScreenProps, Tab } from '../features/routes';
-import { onSystemBack } from '../platform/systemBack';
+import { HAS_ADDRESS_BAR, onSystemBack } from '../platform/systemBack';
 import { box } from '../ui/layout';
 import { CrashBoundary } from './CrashBoundary';
 import { Paced } from './Paced';
@@ -32,6 +32,13 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
     ),
   );
 
+  function open(tab: Tab) {
+    if (tab === current) return;
+    // A browser's Back should lead to the last tab, not out of the app.
+    if (HAS_ADDRESS_BAR) navigation.pushParams({ tab });
+    else navigation.setParams({ tab });
+  }
+
   return (
     <View style={box.fill}>
       {visited.map(tab => (
@@ -41,7 +48,7 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
           </Paced>
         </View>
       ))}
-      <TabBar current={current} onChange={tab => navigation.setParams({ tab })} />
+      <TabBar current={current} onChange={open} />
     </View>
   );
 }

@@ -45,7 +45,7 @@ function Offer({ offer }: { offer: UndoOffer }): ReactElement | null {
         style={[
           box.spread,
           styles.bar,
-          { left: side, right: side, bottom: bottom + 124, backgroundColor: inverse.cloth },
+          { left: side, right: side, bottom: bottom + 124, backgroundColor: inverse.cloth, borderColor: inverse.ink },
         ]}
       >
         <Text variant="small" style={styles.message}>
@@ -63,6 +63,6 @@ export function UndoBar(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', paddingHorizontal: 16, borderRadius: RADIUS },
+  bar: { position: 'absolute', borderWidth: 1, paddingHorizontal: 16, borderRadius: RADIUS },
   message: { flex: 1, paddingVertical: 10 },
 });

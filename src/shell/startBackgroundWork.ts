@@ -4,7 +4,8 @@ import { keepFirstSettings } from '../data/settings';
 import { holdClosingWhile } from '../platform/appLock';
 import { reportError } from '../platform/monitoring';
 
-const SETTLE_MS = 300;
+// Long enough for a slow phone to draw the first screen's photos.
+const SETTLE_MS = 800;
 
 /** Starts what the first screen does not need, once that screen is up. Returns a way to stop it. */
 export function startBackgroundWork(): () => void {

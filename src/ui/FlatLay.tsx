@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { layOutLook } from '../domain/flatLay/layOutLook';
 import { layOutSpread } from '../domain/flatLay/layOutSpread';
@@ -30,6 +30,7 @@ export const FlatLay = memo(function FlatLay({ pieces, width, height, spread, se
     return width > 0 && height > 0 ? (spread ? layOutSpread : layOutLook)(garments, { width, height }) : [];
   }, [pieces, width, height, spread]);
 
+  const [opening] = useState(pieces);
   const shown = spread ? placements.map(({ garment }) => garment) : pieces;
   const isPicture = !actions.onPressPiece && shown.length > 0;
   return (
@@ -42,7 +43,7 @@ export const FlatLay = memo(function FlatLay({ pieces, width, height, spread, se
           key={placement.garment.id}
           piece={placement.garment.piece}
           placement={placement}
-          settle={settle}
+          motion={!settle ? 'none' : pieces === opening ? 'glide' : 'drop'}
           {...actions}
         />
       ))}

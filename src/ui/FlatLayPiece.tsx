@@ -16,10 +16,11 @@ export interface PieceActions {
 interface Props extends PieceActions {
   piece: Piece;
   placement: Placement;
-  settle: boolean;
+  /** `drop` also animates its arrival. */
+  motion: 'none' | 'glide' | 'drop';
 }
 
-export function FlatLayPiece({ piece, placement, settle, onPressPiece, pressLabel }: Props) {
+export function FlatLayPiece({ piece, placement, motion, onPressPiece, pressLabel }: Props) {
   const least = onPressPiece ? TARGET : 0;
   const [width, height] = [Math.max(placement.width, least), Math.max(placement.height, least)];
   const left = placement.left - (width - placement.width) / 2;
@@ -37,7 +38,12 @@ export function FlatLayPiece({ piece, placement, settle, onPressPiece, pressLabe
     picture
   );
 
-  if (settle) return <Settling {...{ left, top, width, height, tilt: placement.tilt }}>{content}</Settling>;
+  if (motion !== 'none')
+    return (
+      <Settling drops={motion === 'drop'} {...{ left, top, width, height, tilt: placement.tilt }}>
+        {content}
+      </Settling>
+    );
   return (
     <View style={{ position: 'absolute', left, top, width, height, transform: [{ rotate: `${placement.tilt}deg` }] }}>
       {content}

@@ -13,16 +13,31 @@ interface Pose {
 const DURATION = 220;
 const LIFT = 1.12;
 
+interface Move {
+  from: Pose | null;
+  to: Pose;
+  progress: Animated.Value | null;
+}
+
 const centre = ({ left, top, width, height }: Pose) => ({ x: left + width / 2, y: top + height / 2 });
 const move = (from: Pose | null, to: Pose) => ({ from, to, progress: new Animated.Value(0) });
 
+interface Props extends Pose {
+  /** False for what lay there when the screen opened, which starts at rest. */
+  drops: boolean;
+  children: ReactNode;
+}
+
 /** Drops its child into a place, and glides it to each new one. With reduced motion it only fades in. */
-export function Settling({ children, ...pose }: Pose & { children: ReactNode }) {
+export function Settling({ drops, children, ...pose }: Props) {
   const reducesMotion = useReducedMotion();
-  const [{ from, to, progress }, setMove] = useState(() => move(null, pose));
+  const [{ from, to, progress }, setMove] = useState<Move>(() =>
+    drops ? move(null, pose) : { from: null, to: pose, progress: null },
+  );
   if (to.left !== pose.left || to.top !== pose.top || to.width !== pose.width) setMove(move(to, pose));
 
   useLayoutEffect(() => {
+    if (!progress) return;
     const animation = Animated.timing(progress, {
       toValue: 1,
       duration: DURATION,
@@ -34,6 +49,13 @@ export function Settling({ children, ...pose }: Pose & { children: ReactNode }) 
   }, [progress]);
 
   const { tilt, ...box } = pose;
+  if (!progress) {
+    return (
+      <Animated.View style={{ position: 'absolute', ...box, transform: [{ rotate: `${tilt}deg` }] }}>
+        {children}
+      </Animated.View>
+    );
+  }
   const start = (!reducesMotion && from) || pose;
   const between = (first: number, last: number) =>
     progress.interpolate({ inputRange: [0, 1], outputRange: [first, last] });

@@ -70,7 +70,7 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
     </View>
   );
   // With room to spare the links stay in view, however long the plan is.
-  const pinsLinks = !largeText && height >= 640;
+  const pinsLinks = !largeText && height >= 640 && width >= 330;
 
   return (
     <Screen underStatusBar>
@@ -79,7 +79,8 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
         key={count}
         data={plan.slots}
         numColumns={count}
-        initialNumToRender={Math.ceil((height - 380) / (size + 40))}
+        updateCellsBatchingPeriod={120}
+        initialNumToRender={Math.max(1, Math.ceil((height - 440) / (size + 40)))}
         maxToRenderPerBatch={1}
         windowSize={LIST_WINDOW}
         keyExtractor={slot => slot.id}

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { usePieces } from '../../data/library';
 import { CATEGORIES, type Category } from '../../domain/wardrobe/garments';
 import { useText } from '../../i18n/locale';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** "All", then the categories that the wardrobe has. */
-export function CategoryChips({ value, onChange, side }: Props): ReactElement {
+export const CategoryChips = memo(function CategoryChips({ value, onChange, side }: Props): ReactElement {
   const common = useText(commonText);
   const names = useText(categoryText);
   const pieces = usePieces();
@@ -31,4 +31,4 @@ export function CategoryChips({ value, onChange, side }: Props): ReactElement {
       scrollInset={side}
     />
   );
-}
+});

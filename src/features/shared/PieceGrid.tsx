@@ -52,7 +52,12 @@ export function PieceGrid<T extends Tiled>({
   const [headerHeight, measureHeader] = useHeight(0);
   const [rowHeight, measureRow] = useHeight(size + 32);
   const list = useRef<FlatList<number>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  const shownView = useRef(view);
+  useEffect(() => {
+    // Scrolling forces a layout, so the first view is left alone.
+    if (shownView.current !== view) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shownView.current = view;
+  }, [view]);
 
   const tiles = (row: number) =>
     pieces

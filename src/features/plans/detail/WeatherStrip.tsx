@@ -1,5 +1,5 @@
 import { CircleDashed } from 'lucide-react-native';
-import { type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement, startTransition, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import type { IsoDate } from '../../../domain/dates';
@@ -17,6 +17,8 @@ import { ON_TAG } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { weatherIcon } from '../../../ui/weatherIcons';
 
+const REST_AFTER_MS = 400;
+
 interface DayProps {
   day: PlanDay;
   width: number;
@@ -25,7 +27,7 @@ interface DayProps {
   onExpect: (date: IsoDate) => void;
 }
 
-function Day({ day: { date, weather, reach }, width, dated, onExpect }: DayProps): ReactElement {
+const Day = memo(function Day({ day: { date, weather, reach }, width, dated, onExpect }: DayProps): ReactElement {
   const text = useText(weatherText);
   const format = useFormat();
   const missing = reach === 'beyond' ? text.notYet : text.setYours;
@@ -72,7 +74,7 @@ function Day({ day: { date, weather, reach }, width, dated, onExpect }: DayProps
       {content}
     </Touchable>
   );
-}
+});
 
 function byStop(days: PlanDay[]): [Stop | undefined, PlanDay[]][] {
   return [...new Set(days.map(day => day.stop))].map(stop => [stop, days.filter(day => day.stop === stop)]);
@@ -88,8 +90,13 @@ export function WeatherStrip({ days, onExpect }: { days: PlanDay[]; onExpect: (d
     days.length <= fitting
       ? layout.width / days.length
       : (layout.width + layout.side) / (Math.floor((layout.width + layout.side) / least - 0.5) + 0.5);
-  // What is off the screen comes a frame later.
-  const shown = days.slice(0, useDeferredValue(Infinity, fitting + 2));
+  // What is off the screen waits until the plan's photos are drawn.
+  const [isWhole, setWhole] = useState(days.length <= fitting + 2);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setWhole(true)), REST_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const shown = isWhole ? days : days.slice(0, fitting + 2);
 
   return (
     <ScrollView
