@@ -34,8 +34,9 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
 
   function open(tab: Tab) {
     if (tab === current) return;
-    // A browser's Back should lead to the last tab, not out of the app.
-    if (HAS_ADDRESS_BAR) navigation.pushParams({ tab });
+    // In a browser the other tabs lie on top of Plans, so that Back leads there, as on Android, and not out of the app.
+    if (HAS_ADDRESS_BAR && current === 'plans') navigation.push('Home', { tab });
+    else if (tab === 'plans' && navigation.canGoBack()) navigation.goBack();
     else navigation.setParams({ tab });
   }
 
