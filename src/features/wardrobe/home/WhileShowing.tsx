@@ -9,17 +9,24 @@ import type { ScreenProps } from '../../routes';
 import { addPhotos } from '../addPhotos';
 import { DropZone } from '../DropZone';
 
-function toastWhenImported(): () => void {
-  return useImport.subscribe(({ running, added }, before) => {
-    if (before.running && !running && added > 0) showToast(currentText(wardrobeText).added(added), 'done');
-  });
+let gridsInView = 0;
+
+function countAsInView(): () => void {
+  gridsInView++;
+  return () => gridsInView--;
 }
+
+// An import outlives the tab that started it.
+useImport.subscribe(({ running, added }, before) => {
+  if (before.running && !running && added > 0 && gridsInView === 0)
+    showToast(currentText(wardrobeText).added(added), 'done');
+});
 
 /** Whatever depends on the tab being in front. It is apart so that changing tabs does not draw the grid again. */
 export function WhileShowing({ onBack }: { onBack: (() => void) | null }): ReactElement | null {
   const { params } = useRoute<ScreenProps<'Home'>['route']>();
   const isShowing = useIsFocused() && params?.tab === 'wardrobe';
   useEffect(() => (isShowing && onBack ? onSystemBack(onBack) : undefined), [isShowing, onBack]);
-  useEffect(() => (isShowing ? undefined : toastWhenImported()), [isShowing]);
+  useEffect(() => (isShowing ? countAsInView() : undefined), [isShowing]);
   return isShowing ? <DropZone onPhotos={addPhotos} /> : null;
 }
