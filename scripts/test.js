@@ -6,9 +6,9 @@ import { availableParallelism } from 'node:os';
 const AT_ONCE = Math.min(availableParallelism(), 4);
 const cruise = 'depcruise src server contract --output-type err';
 
-// Slowest first, so that the cores finish together. Each step keeps to about one core.
+// Slowest first, so that the cores finish together. Each step keeps to one or two cores.
 const STEPS = {
-  browser: 'node scripts/installChromium.js && node scripts/buildWeb.js && playwright test',
+  browser: 'node scripts/installChromium.js && node scripts/buildWeb.js && playwright test --workers 2',
   bundles: 'node scripts/phone/bundle.js',
   phone: 'jest --runInBand',
   unit: 'vitest run --maxWorkers=2',
