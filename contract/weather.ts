@@ -38,11 +38,6 @@ export type Forecast = z.output<typeof forecast>;
 /** The days of a leap year. */
 export const CALENDAR_DAYS = 366;
 
-/** Where a `YYYY-MM-DD` date lies in the arrays of `typicalWeather`: 0 is 1 January, 59 is 29 February. */
-export function calendarDayIndex(date: string): number {
-  return (Date.parse(`2000${date.slice(4)}`) - Date.parse('2000-01-01')) / 86_400_000;
-}
-
 const wholeYear = figures.check(z.length(CALENDAR_DAYS));
 
 /** Means over ten years, smoothed across neighbouring days. */

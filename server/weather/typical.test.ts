@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { calendarDayIndex } from '../../contract/weather.ts';
+import { calendarDayIndex } from '../../contract/calendarDayIndex.ts';
 import { startTestApp } from '../testing/startTestApp.ts';
 import { typicalYear } from './typicalYear.ts';
 

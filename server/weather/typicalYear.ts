@@ -1,4 +1,5 @@
-import { CALENDAR_DAYS, calendarDayIndex } from '../../contract/weather.ts';
+import { calendarDayIndex } from '../../contract/calendarDayIndex.ts';
+import { CALENDAR_DAYS } from '../../contract/weather.ts';
 
 /** Each day is averaged with ten on either side: 210 samples in ten years, and still true to the season. */
 const REACH_DAYS = 10;

@@ -1,5 +1,6 @@
+import { calendarDayIndex } from '../../../contract/calendarDayIndex';
 import type { TypicalWeather } from '../../../contract/weather';
-import { addDays, daysBetween, type IsoDate } from '../../domain/dates';
+import { addDays, type IsoDate } from '../../domain/dates';
 import type { Plan, Position } from '../../domain/model';
 import { isActive } from '../../domain/plans/planOrder';
 import type { StoredForecast, WeatherSources } from '../../domain/weather/planWeather';
@@ -15,8 +16,7 @@ export const storedWeather: WeatherSources = {
   forecast: position => readDocument<StoredForecast>('weather', weatherKey('forecast', position)),
   typical(position, date) {
     const year = readDocument<TypicalWeather>('weather', weatherKey('typical', position));
-    // The backend counts the days of a leap year.
-    const day = daysBetween('2000-01-01', `2000${date.slice(4)}`);
+    const day = calendarDayIndex(date);
     return (
       year && {
         high: year.high[day] ?? null,

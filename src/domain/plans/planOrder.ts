@@ -1,3 +1,4 @@
+import { compare } from '../compare';
 import type { IsoDate } from '../dates';
 import type { Plan } from '../model';
 
@@ -5,8 +6,6 @@ export const isActive = (plan: Pick<Plan, 'endDate'>, today: IsoDate): boolean =
 
 export const isUnderWay = (plan: Pick<Plan, 'startDate' | 'endDate'>, today: IsoDate): boolean =>
   plan.startDate <= today && isActive(plan, today);
-
-const compare = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
 /** Plans under way, then upcoming ones from the nearest; past ones from the latest. */
 export function orderPlans(plans: Iterable<Plan>, today: IsoDate): { active: Plan[]; past: Plan[] } {

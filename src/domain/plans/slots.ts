@@ -1,11 +1,12 @@
 import type { Change } from '../change';
+import { compare } from '../compare';
 import { withoutStrayLooks } from '../looks/saveLook';
 import type { Library, Plan, Slot, Stamp } from '../model';
 
 /** The sort is stable, so moments keep the user's order within their day. */
 export function sortSlots(slots: readonly Slot[]): Slot[] {
   const key = (slot: Slot) => slot.date + (slot.kind === 'day' ? 0 : 1);
-  return [...slots].sort((a, b) => (key(a) < key(b) ? -1 : key(a) > key(b) ? 1 : 0));
+  return [...slots].sort((a, b) => compare(key(a), key(b)));
 }
 
 export function putSlot(plan: Plan, slot: Slot): Plan {

@@ -1,3 +1,4 @@
+import { compare } from '../compare';
 import type { IsoDate } from '../dates';
 import type { Piece } from '../model';
 import { foldText } from '../text';
@@ -17,7 +18,6 @@ function foldedName(piece: Piece): string {
 }
 
 const rank = <T>(list: readonly T[], value: T | null) => (value === null ? list.length : list.indexOf(value));
-const compare = <T>(a: T, b: T) => (a < b ? -1 : a > b ? 1 : 0);
 
 /** Ties go to the user's own pieces, then to the newest. */
 export function sortPieces(

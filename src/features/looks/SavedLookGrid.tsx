@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { usePieces, usePlans } from '../../data/library';
+import { compare } from '../../domain/compare';
 import { piecesById } from '../../domain/looks/lookPieces';
 import { timesPlanned } from '../../domain/looks/saveLook';
 import type { Look } from '../../domain/model';
@@ -27,8 +28,7 @@ const GAP = 12;
 
 /** Named looks first, then the newest. */
 const order = (a: Look, b: Look) =>
-  Number(a.name === null) - Number(b.name === null) ||
-  (a.createdAt < b.createdAt ? 1 : a.createdAt > b.createdAt ? -1 : 0);
+  Number(a.name === null) - Number(b.name === null) || compare(b.createdAt, a.createdAt);
 
 export function SavedLookGrid({ looks, width, side, onPress }: Props): ReactElement {
   const text = useText(looksText);
