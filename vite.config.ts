@@ -89,7 +89,7 @@ export default defineConfig(({ mode }) => ({
   assetsInclude: ['**/*.onnx'],
   worker: { format: 'es', rolldownOptions: { checks: { bundlerTimings: false } } },
   optimizeDeps: {
-    exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
+    exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: { resolve: { extensions }, moduleTypes, plugins: [worklets] },
   },
   build: {

@@ -30,7 +30,6 @@ export const offersResponse = z.object({
     }),
   ),
 });
-export type OffersResponse = z.infer<typeof offersResponse>;
 
 /** Apple's signed transaction, Google's purchase token, or the test store's idempotency key. */
 const proof = z.string().check(z.regex(/^[\w-][\w.:-]*$/), z.maxLength(12_000));

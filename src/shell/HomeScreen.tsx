@@ -19,7 +19,7 @@ const TabContent = memo(function TabContent({ tab }: { tab: Tab }) {
   );
 });
 
-/** The three tabs. One that has been visited stays mounted, and so keeps its filter and scroll position. */
+/** The three tabs. A visited one stays mounted, with its filter and scroll position; in a browser, until Plans returns. */
 export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactElement {
   const current = route.params?.tab ?? 'plans';
   const [visited, setVisited] = useState([current]);
