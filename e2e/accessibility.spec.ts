@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible, visitScreen, visitSheet } from './support/accessibilitySteps';
 import { packingMenu } from './support/packingSteps';
 import { button, openSampleTrip, planMenu, sheet, slotTile } from './support/planSteps';
 import { expect, test } from './support/test';
@@ -6,73 +6,69 @@ import { openWardrobe, photoFile, pickWith } from './support/wardrobeSteps';
 
 test.use({ reducedMotion: 'reduce' });
 
-test('axe finds no violation on any screen or main sheet', async ({ page }) => {
-  const violations: string[] = [];
-  const escape = () => page.keyboard.press('Escape');
-  const back = () => button(page, /^(Back|Close)$/).click();
-  const menu = async item => {
-    await button(page, 'More').click();
-    await button(sheet(page), item).click();
-  };
-  async function check(heading: string | RegExp) {
-    await expect(page.getByRole('heading', { name: heading }).last()).toBeVisible();
-    const results = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    for (const { id, nodes } of results.violations) violations.push(`${heading}: ${id} at ${nodes[0].html}`);
-  }
-  async function visit(open: Promise<unknown>, heading: string | RegExp, leave = back) {
-    await open;
-    await check(heading);
-    await leave();
-  }
-
+test('axe finds no violation in Plans and the plan editor', async ({ page }) => {
   await page.goto('/');
-  await check('No plans yet');
+  await expectAccessible(page, 'No plans yet');
   await button(page, 'New plan').click();
-  await check('New plan');
-  await visit(button(page, /^Dates: /).click(), 'Dates', escape);
-  await visit(button(page, /^Destination: /).click(), 'Destination', escape);
-  await back();
+  await expectAccessible(page, 'New plan');
+  await visitSheet(page, button(page, /^Dates: /).click(), 'Dates');
+  await visitSheet(page, button(page, /^Destination: /).click(), 'Destination');
+  await page.goto('/plans/unknown');
+  await expectAccessible(page, 'This is no longer here');
+});
 
+test('axe finds no violation in a plan', async ({ page }) => {
+  await page.goto('/');
   await openSampleTrip(page);
-  await check('Lisbon & Porto');
-  await visit(button(page, 'Add a moment').click(), 'Add a moment', escape);
-  await visit(button(page, /^Trip check/).click(), 'Trip check', escape);
-  await visit(planMenu(page, 'Delete plan'), /^Delete/, escape);
-  await visit(slotTile(page, 'Day 1').click(), /Lisbon$/);
-  await visit(button(page, 'Plan for me').click(), /looks from/);
-  await visit(planMenu(page, 'Reorder'), 'Reorder');
-  await visit(planMenu(page, 'Lighten my bag'), 'Lighten my bag');
-  await visit(button(page, 'Share').click(), 'Share card');
+  await expectAccessible(page, 'Lisbon & Porto');
+  await visitSheet(page, button(page, 'Add a moment').click(), 'Add a moment');
+  await visitSheet(page, button(page, /^Trip check/).click(), 'Trip check');
+  await visitSheet(page, planMenu(page, 'Delete plan'), /^Delete/);
+  await visitScreen(page, slotTile(page, 'Day 1').click(), /Lisbon$/);
+  await visitScreen(page, planMenu(page, 'Reorder'), 'Reorder');
+});
+
+test('axe finds no violation in the planner, the card and the packing list', async ({ page }) => {
+  await page.goto('/');
+  await openSampleTrip(page);
+  await visitScreen(page, button(page, 'Plan for me').click(), /looks from/);
+  await visitScreen(page, planMenu(page, 'Lighten my bag'), 'Lighten my bag');
+  await visitScreen(page, button(page, 'Share').click(), 'Share card');
   await button(page, /^Packing list/).click();
-  await check('Packing list');
-  await visit(packingMenu(page, 'Bag weight'), 'Bag weight', escape);
-  await visit(packingMenu(page, 'Edit items'), 'Packing list', () => button(page, 'Done').click());
-  await back();
-  await back();
+  await expectAccessible(page, 'Packing list');
+  await visitSheet(page, packingMenu(page, 'Bag weight'), 'Bag weight');
+  await packingMenu(page, 'Edit items');
+  await expectAccessible(page, 'Packing list');
+});
 
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await check('Plans');
-  await openWardrobe(page);
-  await check('Wardrobe');
-  await visit(button(page, 'Saved looks').click(), 'Saved looks');
-  await visit(menu('Add basics'), 'Add basics');
-  await button(page, 'Add a piece').click();
-  await check('New piece');
-  await pickWith(page, 'Choose photos', [await photoFile('red.jpg'), await photoFile('blue.jpg', '#2244aa')]);
-  await visit(button(page, 'Review').click(), 'Check new pieces');
+test.describe('in the dark', () => {
+  test.use({ colorScheme: 'dark' });
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await check('Settings');
-  await visit(button(page, 'Get Premium').click(), 'Room for every trip');
-  await visit(button(page, /^Backup and export/).click(), 'Backup and export');
-  await visit(button(page, 'Privacy').click(), 'Privacy');
-  await visit(button(page, 'Terms of use').click(), 'Terms of use');
-  await visit(button(page, 'Delete all data').click(), 'Delete all data?', escape);
+  test('axe finds no violation in the wardrobe', async ({ page }) => {
+    await page.goto('/');
+    await openSampleTrip(page);
+    await button(page, 'Back').click();
+    await expectAccessible(page, 'Plans');
+    await openWardrobe(page);
+    await expectAccessible(page, 'Wardrobe');
+    await visitScreen(page, button(page, 'Saved looks').click(), 'Saved looks');
+    await button(page, 'More').click();
+    await visitScreen(page, button(sheet(page), 'Add basics').click(), 'Add basics');
+    await button(page, 'Add a piece').click();
+    await expectAccessible(page, 'New piece');
+    await pickWith(page, 'Choose photos', [await photoFile('red.jpg'), await photoFile('blue.jpg', '#2244aa')]);
+    await visitScreen(page, button(page, 'Review').click(), 'Check new pieces');
+  });
 
-  expect(violations).toEqual([]);
+  test('axe finds no violation in Settings', async ({ page }) => {
+    await page.goto('/settings');
+    await expectAccessible(page, 'Settings');
+    await visitScreen(page, button(page, 'Get Premium').click(), 'Room for every trip');
+    await visitScreen(page, button(page, /^Backup and export/).click(), 'Backup and export');
+    await visitScreen(page, button(page, 'Privacy').click(), 'Privacy');
+    await visitScreen(page, button(page, 'Terms of use').click(), 'Terms of use');
+    await visitSheet(page, button(page, 'Delete all data').click(), 'Delete all data?');
+  });
 });
 
 test('a day is dressed and packed by keyboard, and the focus is never lost', async ({ page }) => {

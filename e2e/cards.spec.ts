@@ -18,7 +18,7 @@ async function save(page, count = 1) {
   const downloads = [];
   page.on('download', download => downloads.push(download));
   await button(page, 'Save to photos').click();
-  await expect.poll(() => downloads.length, { timeout: 30_000 }).toBe(count);
+  await expect.poll(() => downloads.length).toBe(count);
   return Promise.all(
     downloads.map(async each => ({ name: each.suggestedFilename(), image: await readFile(await each.path()) })),
   );

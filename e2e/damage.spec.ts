@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/accessibilitySteps';
 import { button, openSampleTrip, sheet } from './support/planSteps';
 import { expect, test } from './support/test';
 
@@ -48,7 +49,7 @@ test('a damaged database is mended while it can be read, and set aside when it c
   await expect(trip(page)).toBeVisible();
 
   await garble(page, 1);
-  await expect(page.getByRole('heading', { name: 'Your data is damaged' })).toBeVisible();
+  await expectAccessible(page, 'Your data is damaged');
   await button(page, 'Try again').click();
   await button(page, 'Restore from a backup').click();
   await expect(button(page, 'Save a backup')).toBeVisible();
@@ -58,6 +59,25 @@ test('a damaged database is mended while it can be read, and set aside when it c
   await button(page, /^Delete all data/).click();
   await button(sheet(page), 'Delete all data').click();
   await expect.poll(() => setAside(page)).toEqual([]);
+});
+
+test('mending that is cut off between two files is finished by the next start', async ({ page }) => {
+  await garble(page, 3);
+  await expect(button(page, 'Mend it')).toBeVisible();
+  const isCutOff = page.evaluate(
+    () =>
+      new Promise(resolve => {
+        const post = Worker.prototype.postMessage;
+        Worker.prototype.postMessage = function (message, ...more) {
+          if (message[1] === 'write') resolve(true);
+          else post.call(this, message, ...more);
+        };
+      }),
+  );
+  await button(page, 'Mend it').click();
+  await isCutOff;
+  await page.goto('/');
+  await expect(trip(page)).toBeVisible();
 });
 
 test('a file that is busy for a moment costs nothing', async ({ page, context }) => {

@@ -91,7 +91,7 @@ test('once a photo has been added, the next is cut out with the server gone', as
     await openWardrobe(page);
     await button(page, 'Add a piece').click();
     await pickWith(page, 'Take photo', await photoFile('shirt.jpg', colour));
-    await expect(page.getByRole('radio', { name: 'Cut-out' })).toBeVisible({ timeout: 30_000 });
+    await expect(page.getByRole('radio', { name: 'Cut-out' })).toBeVisible();
     await button(page, 'Save').click();
     await expect(button(page, 'Add a piece')).toBeVisible();
   }

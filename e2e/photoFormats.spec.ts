@@ -47,7 +47,7 @@ test('photos of every kind are stored upright, in their colours, at most 1200 px
     'IPHONE.HEIC': readFileSync('test/photos/quarters-p3.heic'),
   };
   await importFiles(page, files);
-  await expect.poll(async () => (await storedPhotos(page)).length, { timeout: 40_000 }).toBe(6);
+  await expect.poll(async () => (await storedPhotos(page)).length).toBe(6);
 
   const sizes = [];
   for (const bytes of await storedPhotos(page)) {
@@ -71,6 +71,6 @@ test('a garment is named and cut out on the device, and damaged files beside it 
     'half.heic': readFileSync('test/photos/quarters-p3.heic').subarray(0, 600),
     'shirt.jpg': jpeg,
   });
-  await expect(page.getByText('Red T-shirt').first()).toBeVisible({ timeout: 40_000 });
+  await expect(page.getByText('Red T-shirt').first()).toBeVisible();
   expect(await storedPhotos(page)).toHaveLength(1);
 });

@@ -3,7 +3,6 @@ import { makeTestPurchase } from './support/premiumSteps';
 import { expect, test } from './support/test';
 import { addBasics, choose, expectPieces, photoFile, pickWith, pieceTile } from './support/wardrobeSteps';
 
-const SLOW = { timeout: 40_000 };
 const COLOURS = ['#c0262d', '#2040a0', '#207030', '#e0c020', '#202020'];
 
 test('a free user with 38 pieces picks five: two are saved, and three wait for a purchase', async ({ page }) => {
@@ -26,7 +25,7 @@ test('a free user with 38 pieces picks five: two are saved, and three wait for a
   await button(page, 'Add a piece').click();
   await pickWith(page, 'Choose photos', await Promise.all(COLOURS.map(colour => photoFile(`${colour}.jpg`, colour))));
   await page.getByRole('tab', { name: 'Plans' }).click();
-  await expect(page.getByText('2 pieces added', { exact: true })).toBeVisible(SLOW);
+  await expect(page.getByText('2 pieces added', { exact: true })).toBeVisible();
 
   await page.goto('/wardrobe');
   await expect(page.getByText('3 pieces are waiting: the free version holds 40.')).toBeVisible();
@@ -61,14 +60,14 @@ test('photos are dropped, pasted and shot in a row, and their guesses are correc
   await send(page, 'dragenter', [red]);
   await expect(page.getByText('Drop to add')).toBeVisible();
   await send(page, 'drop', [red, { name: '<b>list</b>.txt', buffer: Buffer.from('socks') }]);
-  await expect(page.getByText('<b>list</b>.txt was skipped. Not a photo, or damaged.')).toBeVisible(SLOW);
+  await expect(page.getByText('<b>list</b>.txt was skipped. Not a photo, or damaged.')).toBeVisible();
   await send(page, 'paste', [{ ...red, name: 'again.jpg' }]);
   await expect(page.getByText('again.jpg was skipped. You already have this photo')).toBeVisible();
 
   await button(page, 'More').click();
   await pickWith(page, 'Photograph several', await photoFile('image.jpg', COLOURS[1]));
   await pickWith(page, 'Next photo', await photoFile('image.jpg', COLOURS[2]));
-  await expect(page.getByText('3 new pieces to check')).toBeVisible(SLOW);
+  await expect(page.getByText('3 new pieces to check')).toBeVisible();
 
   await button(page, 'Review').click();
   await button(page, /^Type: /)

@@ -1,3 +1,4 @@
+import { expectAccessible } from './support/accessibilitySteps';
 import { button, openSampleTrip, sheet } from './support/planSteps';
 import { expect, test } from './support/test';
 
@@ -56,7 +57,7 @@ test('a second tab says what is going on, and takes over when the first closes',
   await button(page, 'Back').click();
   const second = await context.newPage();
   await second.goto('/');
-  await expect(second.getByText('Open in another tab')).toBeVisible();
+  await expectAccessible(second, 'Open in another tab');
   await page.close();
   await expect(button(second, /Lisbon & Porto/)).toBeVisible();
 });

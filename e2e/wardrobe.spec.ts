@@ -11,7 +11,7 @@ test('Check 3: add a piece', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Photograph your first piece' })).toBeVisible();
   await button(page, 'Add a piece').click();
   await pickWith(page, 'Take photo', await photoFile('shirt.jpg'));
-  await expect(button(page, 'Remove photo')).toBeVisible({ timeout: 30_000 });
+  await expect(button(page, 'Remove photo')).toBeVisible();
   await nameField(page).fill('Linen shirt');
   await choose(page, 'Show photo as', 'Whole photo');
   await button(page, 'Save').click();

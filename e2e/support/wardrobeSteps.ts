@@ -39,7 +39,7 @@ export async function addPiece(page: Page, { name, category = '', type = '', col
   await button(page, 'Add a piece').click();
   if (photo) {
     await pickWith(page, 'Take photo', photo);
-    await expect(button(page, 'Remove photo')).toBeVisible({ timeout: 30_000 });
+    await expect(button(page, 'Remove photo')).toBeVisible();
   }
   if (category) await choose(page, 'Category', category);
   if (type) await choose(page, 'Type', type);
