@@ -13,7 +13,7 @@ function Crashed({ onRetry }: { onRetry: () => void }): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen>
-      <EmptyState {...useText(shellText).crashed}>
+      <EmptyState level={1} {...useText(shellText).crashed}>
         <Button title={common.tryAgain} onPress={onRetry} />
         {navigation.canGoBack() && <Button kind="outline" title={common.back} onPress={() => navigation.goBack()} />}
       </EmptyState>

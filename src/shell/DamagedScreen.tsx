@@ -53,6 +53,7 @@ export function DamagedScreen(): ReactElement | null {
   return (
     <Screen>
       <EmptyState
+        level={1}
         title={text[wasRead ? 'readable' : 'unreadable'].title}
         hint={wasRead ? text.readable.hint(libraryWords(library)) : text.unreadable.hint}
       >

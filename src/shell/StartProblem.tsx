@@ -20,7 +20,7 @@ export function StartProblem({ stage }: { stage: Exclude<Stage, 'opening' | 'rea
     );
   return (
     <Screen>
-      <EmptyState {...text[stage]}>
+      <EmptyState level={1} {...text[stage]}>
         {stage === 'unopened' && <Button title={common.tryAgain} onPress={startUp} />}
       </EmptyState>
     </Screen>

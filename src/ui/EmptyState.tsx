@@ -8,11 +8,13 @@ interface Props {
   title: string;
   hint?: string;
   picture?: ReactNode;
+  /** 1 on a screen that has no other title. */
+  level?: 1 | 2;
   /** The buttons that say what to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ title, hint, picture, children }: Props): ReactElement {
+export function EmptyState({ title, hint, picture, level = 2, children }: Props): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.page}>
       {picture && (
@@ -20,7 +22,7 @@ export function EmptyState({ title, hint, picture, children }: Props): ReactElem
           {picture}
         </View>
       )}
-      <Title variant="title" level={2} centre>
+      <Title variant="title" level={level} centre>
         {title}
       </Title>
       {!!hint && (

@@ -12,7 +12,7 @@ export function Gone(): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen>
-      <EmptyState title={common.gone} hint={common.goneHint}>
+      <EmptyState level={1} title={common.gone} hint={common.goneHint}>
         <Button
           title={common.toPlans}
           onPress={() => navigation.dispatch(StackActions.popTo('Home', { tab: 'plans' }))}
