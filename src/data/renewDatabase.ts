@@ -1,13 +1,11 @@
 import { EMPTY_LIBRARY } from '../domain/change';
 import type { Library } from '../domain/model';
 import { setAsideFiles } from '../platform/setAsideFiles';
-import { closeDatabase, connect, DATABASE_NAME } from './database/database';
+import { closeDatabase, connect, DATABASE_NAME, SUCCESSOR_NAME } from './database/database';
 import { statementsBetween } from './database/statementsBetween';
 import { listDocuments, SCOPES, storing } from './documents';
 import { whenWritten } from './library';
 import { keepPresentPhotos } from './photos/keptPhotos';
-
-const SUCCESSOR = 'successor.sqlite';
 
 /**
  * Sets a damaged database aside, photos and all, for a new one with whatever could be read of it. The new one is
@@ -19,16 +17,16 @@ export async function renewDatabase(readable: Library): Promise<void> {
   await keepPresentPhotos();
   const documents = SCOPES.flatMap(scope => listDocuments(scope).map(([key, value]) => storing(scope, key, value)));
 
-  await setAsideFiles.discard(SUCCESSOR);
-  const successor = await connect(SUCCESSOR);
+  await setAsideFiles.discard(SUCCESSOR_NAME);
+  const successor = await connect(SUCCESSOR_NAME);
   await successor
     .transaction([...statementsBetween(EMPTY_LIBRARY, readable), ...documents])
     .finally(() => successor.close());
-  await setAsideFiles.replace(DATABASE_NAME, SUCCESSOR);
+  await setAsideFiles.replace(DATABASE_NAME, SUCCESSOR_NAME);
 }
 
 /** Also removes a successor that never took over. */
 export async function forgetSetAside(): Promise<void> {
-  await setAsideFiles.discard(SUCCESSOR);
+  await setAsideFiles.discard(SUCCESSOR_NAME);
   await setAsideFiles.forget();
 }

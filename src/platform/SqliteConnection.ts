@@ -6,6 +6,7 @@ export interface SqliteConnection {
 
 /** Where damaged databases are kept. */
 export interface SetAsideFiles {
+  has(name: string): Promise<boolean>;
   /** Keeps a closed database, with its journal, and gives its name to another closed one. */
   replace(name: string, successor: string): Promise<void>;
   /** Removes a closed database and its journal, if there is one. */

@@ -13,6 +13,7 @@ async function remove(path: string): Promise<void> {
 }
 
 export const setAsideFiles: SetAsideFiles = {
+  has: name => exists(pathOf(name)),
   async replace(name, successor) {
     const now = Date.now();
     await mkdir(FOLDER);

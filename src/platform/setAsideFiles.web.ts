@@ -14,6 +14,7 @@ async function keep(file: string, as: string): Promise<void> {
 
 // SQLite's pool of files cannot rename one, so these are copies.
 export const setAsideFiles: SetAsideFiles = {
+  has: name => askSqlite('has', name),
   async replace(name, successor) {
     const kept = `${Date.now()}-${name}`;
     await keep(name, kept);

@@ -24,6 +24,7 @@ const jobs = {
     connections.get(name)!.selectObjects(sql, parameters?.length ? (parameters as BindingSpec) : undefined),
   close: (name: string): void => connections.get(name)?.close(),
 
+  has: async (name: string): Promise<boolean> => (await pool()).getFileNames().includes(`/${name}`),
   async read(name: string): Promise<Uint8Array | null> {
     const files = await pool();
     return files.getFileNames().includes(`/${name}`) ? files.exportFile(`/${name}`) : null;

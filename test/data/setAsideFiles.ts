@@ -5,6 +5,7 @@ import { sqliteControl } from './sqlite';
 const pathOf = (...names) => join(sqliteControl.folder, ...names);
 
 export const setAsideFiles = {
+  has: async name => sqliteControl.folder !== null && existsSync(pathOf(name)),
   async replace(name, successor) {
     mkdirSync(pathOf('set-aside'), { recursive: true });
     for (const file of [`${name}-journal`, name]) {

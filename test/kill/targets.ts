@@ -13,7 +13,7 @@ const QUIET = { configFile: false, logLevel: 'error' } as const;
 /** The phone's data code, photo folder included, in a process of Node. */
 export async function processTarget(folder) {
   const alias = [
-    ...['sqlite', 'newId', 'picker', 'deviceLocale', 'foreground', 'images', 'model'].map(twin),
+    ...['sqlite', 'setAsideFiles', 'newId', 'picker', 'deviceLocale', 'foreground', 'images', 'model'].map(twin),
     { find: '@dr.pogodin/react-native-fs', replacement: resolve('test/kill/nodeFiles.ts') },
   ];
   await build({

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { device } from './device';
 import { app, launch, quit } from './launch';
@@ -35,4 +35,15 @@ test('a damaged database is set aside for a backup, and goes with "Delete all da
   await app().fireEvent.press(app().screen.getAllByRole('button', { name: 'Delete all data' }).at(-1));
   await toasted('All data deleted');
   expect(readdirSync(documents)).not.toContain('set-aside');
+});
+
+test('a mended database that had not yet taken the old one’s place does so at the next start', async () => {
+  const { databases } = device().folders;
+  await launchWith(dressedTrip());
+  await quit();
+  renameSync(join(databases, 'planner.sqlite'), join(databases, 'successor.sqlite'));
+
+  await launch();
+  await find('button', /Spring break/);
+  expect(readdirSync(databases)).toEqual(['planner.sqlite']);
 });

@@ -1,6 +1,6 @@
-import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { useDamage } from '../../src/data/database/damage';
 import { database } from '../../src/data/database/database';
 import { readDocument, writeDocument } from '../../src/data/documents';
@@ -10,6 +10,7 @@ import { readableLibrary } from '../../src/data/readableLibrary';
 import { renewDatabase } from '../../src/data/renewDatabase';
 import { checkFiles } from '../../src/data/watchOverFiles';
 import { aPiece } from '../data/build';
+import { setAsideFiles } from '../data/setAsideFiles';
 import { sqliteControl } from '../data/sqlite';
 import { databasePath, furnishedDevice, quit, restart } from './device';
 import { filesAmiss } from './randomUser';
@@ -112,6 +113,24 @@ test('mending that runs out of space leaves the old file in its place, and can b
   sqliteControl.beforeStatement = null;
   await mend();
   expect(currentLibrary()).toEqual(library);
+});
+
+test.each([
+  ['the old file has gone', () => {}],
+  ['the next start has made an empty one', () => writeFileSync(databasePath(), '')],
+])('mending that is killed once %s is finished by a later start', async (_, then) => {
+  const library = await furnishedDevice();
+  await spoilFirstPageOf('sqlite_autoindex_pieces_1');
+  await restart();
+  vi.spyOn(setAsideFiles, 'replace').mockImplementationOnce(async () => {
+    renameSync(databasePath(), `${databasePath()}.kept`);
+    throw new Error('killed');
+  });
+  await expect(mend()).rejects.toThrow('killed');
+  then();
+  await start();
+  expect([currentLibrary(), await filesAmiss(library), isDamaged()]).toEqual([library, [], false]);
+  expect(await restart()).toEqual(library);
 });
 
 test.each(['database is locked', 'disk I/O error', 'database or disk is full', 'unable to open database file'])(

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { setAsideFiles } from '../../platform/setAsideFiles';
 import { openSqlite } from '../../platform/sqlite';
 import type { SqliteConnection } from '../../platform/SqliteConnection';
 import { noteDamage } from './damage';
@@ -18,6 +19,8 @@ export interface Database {
 export class NewerFormatError extends Error {}
 
 export const DATABASE_NAME = 'planner.sqlite';
+/** What is built to take the place of a damaged database. */
+export const SUCCESSOR_NAME = 'successor.sqlite';
 
 function lend(sqlite: SqliteConnection): Database {
   const turns = pLimit(1);
@@ -59,12 +62,20 @@ export async function connect(name: string): Promise<Database> {
   const db = lend(sqlite);
   try {
     const [versions] = await Promise.all(PRAGMAS.map(pragma => sqlite.execute(`PRAGMA ${pragma}`)));
-    await migrate(db, (versions as [{ user_version: number }])[0].user_version);
+    const [{ user_version: version }] = versions as [{ user_version: number }];
+    const isHalfReplaced = version === 0 && name === DATABASE_NAME && (await setAsideFiles.has(SUCCESSOR_NAME));
+    if (!isHalfReplaced) {
+      await migrate(db, version);
+      return db;
+    }
   } catch (error) {
     await db.close();
     throw error;
   }
-  return db;
+  // The app was ended after a damaged database had gone, and before its successor had taken over.
+  await db.close();
+  await setAsideFiles.replace(name, SUCCESSOR_NAME);
+  return connect(name);
 }
 
 let opened: Database | null = null;
