@@ -30,7 +30,9 @@ export const documentsQuery = queryOptions({
 const NONE: Documents = new Map();
 const current = (): Documents => queryClient.getQueryData(documentsQuery.queryKey) ?? NONE;
 
-function show(path: string, value: unknown): void {
+/** Only for a value that the caller stores itself, with `storing`. */
+export function showDocument(scope: Scope, key: string, value: unknown): void {
+  const path = pathOf(scope, key);
   const next = new Map(current());
   if (value === null) next.delete(path);
   else next.set(path, value);
@@ -55,20 +57,17 @@ export function useDocument<T>(scope: Scope, key: string): T | null {
 /** Works a value out from any documents, again whenever one changes. */
 export const useFromDocuments = <T>(read: () => T): T => useStored('documents', current, read);
 
-export const storing = (scope: Scope, key: string, value: unknown): Statement => [
-  'REPLACE INTO documents VALUES (?, ?, ?)',
-  scope,
-  key,
-  JSON.stringify(value),
-];
+export const storing = (scope: Scope, key: string, value: unknown): Statement =>
+  value === null
+    ? ['DELETE FROM documents WHERE scope = ? AND key = ?', scope, key]
+    : ['REPLACE INTO documents VALUES (?, ?, ?)', scope, key, JSON.stringify(value)];
 
 /** Null removes the document. The value shows at once and stays until the app closes; the result says if it was stored. */
 export async function writeDocument(scope: Scope, key: string, value: unknown): Promise<boolean> {
   if (value === null && readDocument(scope, key) === null) return true;
-  show(pathOf(scope, key), value);
+  showDocument(scope, key, value);
   try {
-    if (value === null) await database().run('DELETE FROM documents WHERE scope = ? AND key = ?', scope, key);
-    else await database().run(...storing(scope, key, value));
+    await database().run(...storing(scope, key, value));
     return true;
   } catch {
     return false;

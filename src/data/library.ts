@@ -2,7 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { agreeOn, applyChange, type Change, changeBetween, EMPTY_LIBRARY } from '../domain/change';
 import type { Library, Plan, Stamp } from '../domain/model';
 import { newId } from '../platform/newId';
-import { database } from './database/database';
+import { database, type Statement } from './database/database';
 import { readLibrary } from './database/readLibrary';
 import { statementsBetween } from './database/statementsBetween';
 import { queryClient, STORED } from './queryClient';
@@ -41,7 +41,7 @@ export function failureReason(error: unknown): SaveFailure {
 }
 
 /** Shows a change at once, then writes it in one transaction. If that fails, the screens go back to what is stored. */
-export function commit(make: MakeChange): Promise<Outcome> {
+export function commit(make: MakeChange, alongside: readonly Statement[] = []): Promise<Outcome> {
   const before = currentLibrary();
   const after = applyChange(before, make(before, currentStamp()));
   const failureWhenMade = lastFailure;
@@ -52,7 +52,7 @@ export function commit(make: MakeChange): Promise<Outcome> {
     try {
       // This change was built on one that has since been rolled back.
       if (lastFailure && lastFailure !== failureWhenMade) return lastFailure;
-      await database().transaction(statementsBetween(before, after));
+      await database().transaction([...statementsBetween(before, after), ...alongside]);
       return { ok: true, before, after };
     } catch (error) {
       queryClient.setQueryData(libraryQuery.queryKey, before);

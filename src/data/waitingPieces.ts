@@ -4,15 +4,15 @@ import { commit, currentLibrary, type Outcome } from './library';
 import { roomFor } from './premium/roomFor';
 import { queryClient } from './queryClient';
 
-const KEY = 'waiting-pieces';
+export const WAITING_KEY = 'waiting-pieces';
 const NONE: readonly Piece[] = [];
 
 /** Imported pieces that the free limit has no room for. As a draft they outlive a restart, photos and all. */
-export const waitingPieces = (): readonly Piece[] => readDocument('draft', KEY) ?? NONE;
-export const useWaitingPieces = (): readonly Piece[] => useDocument('draft', KEY) ?? NONE;
+export const waitingPieces = (): readonly Piece[] => readDocument('draft', WAITING_KEY) ?? NONE;
+export const useWaitingPieces = (): readonly Piece[] => useDocument('draft', WAITING_KEY) ?? NONE;
 
 export const setWaitingPieces = (pieces: readonly Piece[]): Promise<boolean> =>
-  writeDocument('draft', KEY, pieces.length > 0 ? pieces : null);
+  writeDocument('draft', WAITING_KEY, pieces.length > 0 ? pieces : null);
 
 let admitting: Promise<Outcome> | null = null;
 

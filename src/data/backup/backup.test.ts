@@ -13,15 +13,17 @@ import { commit, currentLibrary } from '../library';
 import { openData } from '../openData';
 import { sweepPhotos } from '../photos/sweepPhotos';
 import { currentSettings, saveSettings } from '../settings';
+import { admitWaitingPieces, setWaitingPieces, waitingPieces } from '../waitingPieces';
 import { BackupError } from './BackupError';
 import { openBackup } from './openBackup';
 import { restoreBackup } from './restoreBackup';
-import { restoreUndo } from './restoreUndo';
+import { finishRestoreUndo, restoreUndo } from './restoreUndo';
 import { writeBackup } from './writeBackup';
 
 const photo = (name, cutout = null) => ({ name, fingerprint: name, aspect: 0.75, cutout });
 const shirt = aPiece('shirt', { name: 'Hemd „weiß“ 👔', photo: photo('a', { shown: true, aspect: 1 }) });
 const jeans = aPiece('jeans', { photo: { ...photo('b'), crop: 'whole' } });
+const scarf = aPiece('scarf', { photo: photo('w') });
 const look = aLook([shirt, jeans], { name: 'Tram' });
 const plan = aPlan({}, [look]);
 const kit = {
@@ -31,25 +33,33 @@ const kit = {
   items: [{ text: 'Towel', preset: null, quantity: 2, perDay: false, grams: 300 }],
 };
 
-async function newDevice(put = {}) {
+async function newDevice(put = {}, waiting = []) {
   for (const name of await photoFiles.list()) await photoFiles.remove(name);
   await openData();
-  for (const piece of put.pieces ?? []) {
+  for (const piece of [...(put.pieces ?? []), ...waiting]) {
     for (const name of piece.photo ? filesOfPhoto(piece.photo) : [])
       await photoFiles.write(name, strToU8(name.repeat(50)));
   }
   await commit(() => ({ put }));
+  await setWaitingPieces(waiting);
 }
 
 async function contents() {
   const files = await Promise.all(
     (await photoFiles.list()).sort().map(async name => [name, strFromU8(await photoFiles.read(name))]),
   );
-  return { library: await readLibrary(database()), files };
+  const [row] = await database().run(`SELECT value FROM documents WHERE key = 'waiting-pieces'`);
+  return { library: await readLibrary(database()), files, waiting: JSON.parse(row?.value ?? '[]') };
 }
 
 const restore = async (bytes, mode = 'merge', progress = {}) =>
   restoreBackup(await openBackup(inputOf(bytes)), mode, progress);
+async function undo() {
+  const stored = JSON.parse(JSON.stringify(restoreUndo()));
+  await commit(() => stored.inverse);
+  await finishRestoreUndo(stored);
+  await sweepPhotos();
+}
 const rezip = (bytes, change) => zipSync(change(unzipSync(bytes)));
 const renamed = (files, rename) =>
   Object.fromEntries(Object.entries(files).map(([name, bytes]) => [rename(name), bytes]));
@@ -61,7 +71,7 @@ const edited = (bytes, edit) =>
 
 let zip, original;
 beforeEach(async () => {
-  await newDevice({ pieces: [shirt, jeans], looks: [look], plans: [plan], kits: [kit] });
+  await newDevice({ pieces: [shirt, jeans], looks: [look], plans: [plan], kits: [kit] }, [scarf]);
   await saveSettings({ unit: 'F' });
   await writeDocument('account', 'entitlement', { premium: true });
   zip = await backupBytes();
@@ -99,15 +109,34 @@ test('merging brings back what was deleted, and keeps what is newer', async () =
 });
 
 test('replacing can be undone, photos and all, after a sweep', async () => {
-  await newDevice({ pieces: [aPiece('hat', { photo: photo('c') })], plans: [aPlan({ title: 'Mine' })] });
+  await newDevice({ pieces: [aPiece('hat', { photo: photo('c') })], plans: [aPlan({ title: 'Mine' })] }, [
+    aPiece('hat', { photo: photo('d') }),
+  ]);
   const mine = await contents();
   await restore(zip, 'replace');
-  expect((await contents()).library).toEqual(original.library);
-
-  const { inverse } = JSON.parse(JSON.stringify(restoreUndo()));
-  await commit(() => inverse);
-  await sweepPhotos();
+  expect(await contents()).toMatchObject({ library: original.library, waiting: [scarf] });
+  await undo();
   expect(await contents()).toEqual(mine);
+});
+
+describe('a piece that waits at the free limit', () => {
+  test('joins those that wait here, and leaves with the undo even once it was let in', async () => {
+    const hat = aPiece('hat', { photo: photo('c') });
+    await newDevice({}, [hat]);
+    await restore(zip);
+    expect([waitingPieces(), currentLibrary().pieces.size]).toEqual([[hat, scarf], 2]);
+    await admitWaitingPieces();
+    await undo();
+    expect([waitingPieces(), [...currentLibrary().pieces.values()]]).toEqual([[], [hat]]);
+  });
+
+  test('comes back after it was discarded, but not beside itself', async () => {
+    await setWaitingPieces([]);
+    await sweepPhotos();
+    expect([await restore(zip), await contents()]).toEqual([true, original]);
+    await admitWaitingPieces();
+    expect([await restore(zip), waitingPieces()]).toEqual([false, []]);
+  });
 });
 
 test('a photo that has gone missing does not stop the backup', async () => {
@@ -162,7 +191,7 @@ test('a thousand photos are never in memory together', async () => {
   }
   const write = vi.spyOn(photoFiles, 'write').mockImplementation(async (_, bytes) => void hold(-bytes.length));
   await restoreBackup(backup, 'merge');
-  expect([write.mock.calls.length, mostHeld < 2e6]).toEqual([2006, true]);
+  expect([write.mock.calls.length, mostHeld < 2e6]).toEqual([2008, true]);
 });
 
 describe('changes nothing', () => {

@@ -157,6 +157,8 @@ export const manifest = z.extend(envelope, {
   looks: distinct(look),
   plans: distinct(plan),
   kits: distinct(kit),
+  /** Imported pieces that the free limit had no room for. */
+  waitingPieces: z.optional(distinct(piece)),
   /** The names in `photos/`. A file that had gone missing on the device is not among them. */
   photoFiles: z.array(text),
 });

@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 import { applyChange, EMPTY_LIBRARY } from '../../domain/change';
-import type { Instant, Library } from '../../domain/model';
+import type { Instant, Library, Piece } from '../../domain/model';
 import type { Settings } from '../../domain/settings';
 import type { Input } from '../../platform/Archives';
 import { BACKUP_LIMITS, BackupError } from './BackupError';
@@ -11,6 +11,7 @@ export interface Backup {
   createdAt: Instant;
   settings: Settings;
   library: Library;
+  waitingPieces: readonly Piece[];
   /** By file name, in the zip's order. */
   photos: Map<string, ZipEntry>;
 }
@@ -45,7 +46,7 @@ export async function openBackup(input: Input): Promise<Backup> {
     .filter(({ name }) => `/${name}`.endsWith(`/${MANIFEST_NAME}`))
     .sort((a, b) => a.name.length - b.name.length);
   if (!root) throw new BackupError('foreign');
-  const { createdAt, settings, photoFiles, pieces, looks, plans, kits } = await readManifest(root);
+  const { createdAt, settings, photoFiles, pieces, looks, plans, kits, waitingPieces = [] } = await readManifest(root);
 
   const folder = `${root.name.slice(0, -MANIFEST_NAME.length)}photos/`;
   const listed = new Set(photoFiles.map(name => folder + name));
@@ -54,5 +55,6 @@ export async function openBackup(input: Input): Promise<Backup> {
   );
   if (photos.size < listed.size) throw new BackupError('damaged');
   if ([...photos.values()].some(({ size }) => size > BACKUP_LIMITS.photoBytes)) throw new BackupError('tooLarge');
-  return { createdAt, settings, photos, library: applyChange(EMPTY_LIBRARY, { put: { pieces, looks, plans, kits } }) };
+  const library = applyChange(EMPTY_LIBRARY, { put: { pieces, looks, plans, kits } });
+  return { createdAt, settings, photos, library, waitingPieces };
 }

@@ -1,21 +1,31 @@
-import { restoreChange, type RestoreMode } from '../../domain/backup/restoreChange';
-import { applyChange, changeBetween } from '../../domain/change';
+import isEqual from 'fast-deep-equal';
+import { restoreChange, restoredWaiting, type RestoreMode } from '../../domain/backup/restoreChange';
+import { applyChange } from '../../domain/change';
 import { photoFiles } from '../../platform/photoFiles';
+import { showDocument, storing } from '../documents';
 import { stopImport } from '../importPhotos';
 import { commit, currentLibrary, whenWritten } from '../library';
 import { sweepPhotos, withoutSweeping } from '../photos/sweepPhotos';
 import { saveSettings } from '../settings';
 import { offerUndo } from '../undoOffer';
+import { WAITING_KEY, waitingPieces } from '../waitingPieces';
 import { type Progress, reportProgress } from './BackupError';
 import type { Backup } from './openBackup';
 import { readAhead } from './readAhead';
-import { keepRestoreUndo, restoreUndo } from './restoreUndo';
+import { RESTORE_UNDO_KEY, undoOfRestore } from './restoreUndo';
 import { photoFilesOf } from './writeBackup';
 import type { ZipEntry } from './zipDirectory';
 
+/** What the device would hold. */
+function restored(backup: Backup, mode: RestoreMode) {
+  const change = restoreChange(currentLibrary(), backup.library, mode);
+  const after = applyChange(currentLibrary(), change);
+  return { change, after, waiting: restoredWaiting(waitingPieces(), backup.waitingPieces, mode, after.pieces) };
+}
+
 async function stagePhotos(backup: Backup, mode: RestoreMode, progress: Progress): Promise<void> {
-  const { pieces } = applyChange(currentLibrary(), restoreChange(currentLibrary(), backup.library, mode));
-  const needed = photoFilesOf(pieces);
+  const { after, waiting } = restored(backup, mode);
+  const needed = photoFilesOf(after.pieces, waiting);
   const entries = [...backup.photos].filter(([name]) => needed.has(name));
   const present = new Set(await photoFiles.list());
 
@@ -30,25 +40,26 @@ async function stagePhotos(backup: Backup, mode: RestoreMode, progress: Progress
 async function swapIn(backup: Backup, mode: RestoreMode): Promise<boolean> {
   await whenWritten();
   const before = currentLibrary();
-  const change = restoreChange(before, backup.library, mode);
-  if ([change.put, change.remove].every(kinds => Object.values(kinds).every(list => list.length === 0))) return false;
+  const { change, after, waiting } = restored(backup, mode);
+  const keepsRows = [change.put, change.remove].every(kinds => Object.values(kinds).every(list => list.length === 0));
+  if (keepsRows && isEqual(waiting, waitingPieces())) return false;
 
-  // The way back is stored first: it is also what keeps the replaced photos on disk.
-  const earlier = restoreUndo();
-  const inverse = changeBetween(applyChange(before, change), before);
-  const outcome = (await keepRestoreUndo({ at: new Date().toISOString(), inverse }))
-    ? await commit(() => change)
-    : null;
-  if (!outcome?.ok) {
-    await keepRestoreUndo(earlier);
-    throw outcome?.error ?? new Error('The way back could not be stored');
-  }
+  const drafts = Object.entries({
+    [RESTORE_UNDO_KEY]: undoOfRestore(after, waiting),
+    [WAITING_KEY]: waiting.length > 0 ? waiting : null,
+  });
+  const outcome = await commit(
+    () => change,
+    drafts.map(([key, value]) => storing('draft', key, value)),
+  );
+  if (!outcome.ok) throw outcome.error;
+  for (const [key, value] of drafts) showDocument('draft', key, value);
   offerUndo(null);
   if (before.pieces.size + before.plans.size === 0) await saveSettings(backup.settings);
   return true;
 }
 
-/** Photos first, then every row in one transaction. Resolves with whether anything changed; on failure nothing has. */
+/** Photos first, then every row and the way back in one transaction. Resolves with whether anything changed; on failure nothing has. */
 export async function restoreBackup(backup: Backup, mode: RestoreMode, progress: Progress = {}): Promise<boolean> {
   await stopImport();
   try {

@@ -1,19 +1,44 @@
-import type { Change } from '../../domain/change';
-import type { Instant } from '../../domain/model';
+import { restoredWaiting } from '../../domain/backup/restoreChange';
+import { type Change, changeBetween } from '../../domain/change';
+import type { Instant, Library, Piece } from '../../domain/model';
 import { readDocument, useDocument, writeDocument } from '../documents';
+import { currentLibrary } from '../library';
+import { setWaitingPieces, waitingPieces } from '../waitingPieces';
 
 /** What takes the last restore back. As a draft, it keeps the photos that it names from being swept. */
 export interface RestoreUndo {
   at: Instant;
   inverse: Change;
+  /** The pieces that waited at the free limit before, and no longer did afterwards. */
+  waiting?: readonly Piece[];
 }
 
-const KEY = 'restore';
-export const UNDO_DAYS = 7;
+export const RESTORE_UNDO_KEY = 'restore';
+const UNDO_DAYS = 7;
 
-export const restoreUndo = (): RestoreUndo | null => readDocument('draft', KEY);
-export const useRestoreUndo = (): RestoreUndo | null => useDocument('draft', KEY);
-export const keepRestoreUndo = (undo: RestoreUndo | null): Promise<boolean> => writeDocument('draft', KEY, undo);
+export const restoreUndo = (): RestoreUndo | null => readDocument('draft', RESTORE_UNDO_KEY);
+export const useRestoreUndo = (): RestoreUndo | null => useDocument('draft', RESTORE_UNDO_KEY);
+export const keepRestoreUndo = (undo: RestoreUndo | null): Promise<boolean> =>
+  writeDocument('draft', RESTORE_UNDO_KEY, undo);
+
+const without = (pieces: readonly Piece[], others: readonly Piece[]) =>
+  pieces.filter(piece => !others.some(other => other.id === piece.id));
+
+/** The way back to the present, from a restore that is about to leave this library and these waiting pieces. */
+export function undoOfRestore(after: Library, waiting: readonly Piece[]): RestoreUndo {
+  const before = currentLibrary();
+  const inverse = changeBetween(after, before);
+  // A waiting piece that came with the restore goes with it, even if it has been let in since.
+  for (const { id } of without(waiting, waitingPieces())) if (!before.pieces.has(id)) inverse.remove.pieces.push(id);
+  return { at: new Date().toISOString(), inverse, waiting: without(waitingPieces(), waiting) };
+}
+
+/** Call this once `inverse` is committed. */
+export async function finishRestoreUndo({ inverse, waiting = [] }: RestoreUndo): Promise<void> {
+  const staying = waitingPieces().filter(piece => !inverse.remove?.pieces?.includes(piece.id));
+  if (await setWaitingPieces(restoredWaiting(staying, waiting, 'merge', currentLibrary().pieces)))
+    await keepRestoreUndo(null);
+}
 
 export async function forgetOldRestore(): Promise<void> {
   const undo = restoreUndo();

@@ -1,11 +1,12 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
-import type { Library } from '../../domain/model';
+import type { Library, Piece } from '../../domain/model';
 import { filesOfPhoto } from '../../domain/vision/photoFileNames';
 import type { Output } from '../../platform/Archives';
 import { photoFiles } from '../../platform/photoFiles';
 import { currentLibrary, whenWritten } from '../library';
 import { withoutSweeping } from '../photos/sweepPhotos';
 import { currentSettings } from '../settings';
+import { waitingPieces } from '../waitingPieces';
 import { BACKUP_LIMITS, BackupError, type Progress, reportProgress } from './BackupError';
 import { FORMAT, FORMAT_VERSION, type Manifest, MANIFEST_NAME } from './manifest';
 import { readAhead } from './readAhead';
@@ -13,15 +14,16 @@ import { readAhead } from './readAhead';
 /** An append costs about the same whatever its size, and most files are small. */
 const APPEND_BYTES = 1e6;
 
-export const photoFilesOf = (pieces: Library['pieces']): Set<string> =>
-  new Set([...pieces.values()].flatMap(piece => (piece.photo ? filesOfPhoto(piece.photo) : [])));
+export const photoFilesOf = (pieces: Library['pieces'], waiting: readonly Piece[] = []): Set<string> =>
+  new Set([...pieces.values(), ...waiting].flatMap(piece => (piece.photo ? filesOfPhoto(piece.photo) : [])));
 
 /** Streams everything into a zip, a few files in memory at a time. */
 export function writeBackup(output: Pick<Output, 'append'>, progress: Progress = {}): Promise<void> {
   return withoutSweeping(async () => {
     await whenWritten();
     const { pieces, looks, plans, kits } = currentLibrary();
-    const names = [...photoFilesOf(pieces)];
+    const outside = waitingPieces();
+    const names = [...photoFilesOf(pieces, outside)];
     if (names.length >= BACKUP_LIMITS.files) throw new BackupError('tooLarge');
 
     const chunks: Uint8Array[] = [];
@@ -63,6 +65,7 @@ export function writeBackup(output: Pick<Output, 'append'>, progress: Progress =
       looks: [...looks.values()],
       plans: [...plans.values()],
       kits: [...kits.values()],
+      waitingPieces: [...outside],
       photoFiles: included,
     };
     await add(new ZipDeflate(MANIFEST_NAME, { level: 1 }), strToU8(JSON.stringify(manifest)));

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { applyChange, changeBetween, type FullChange } from '../change';
-import type { Library, Look } from '../model';
+import type { Library, Look, Piece } from '../model';
 import { removeSamples } from '../samples/removeSamples';
 
 export type RestoreMode = 'merge' | 'replace';
@@ -56,4 +56,16 @@ export function restoreChange(device: Library, backup: Library, mode: RestoreMod
     plans: settled(wanted.plans.values(), device.plans),
     kits: settled(wanted.kits.values(), device.kits),
   });
+}
+
+/** The pieces that wait at the free limit after a restore: each once, and none that is in the wardrobe by then. */
+export function restoredWaiting(
+  device: readonly Piece[],
+  backup: readonly Piece[],
+  mode: RestoreMode,
+  wardrobe: Library['pieces'],
+): Piece[] {
+  const ours = new Set(device.map(piece => piece.id));
+  const wanted = mode === 'merge' ? [...device, ...backup.filter(piece => !ours.has(piece.id))] : backup;
+  return wanted.filter(piece => !wardrobe.has(piece.id));
 }

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { type Backup, openBackup } from '../../data/backup/openBackup';
 import { restoreBackup } from '../../data/backup/restoreBackup';
-import { keepRestoreUndo, type RestoreUndo, useRestoreUndo } from '../../data/backup/restoreUndo';
+import { finishRestoreUndo, type RestoreUndo, useRestoreUndo } from '../../data/backup/restoreUndo';
 import { writeBackup } from '../../data/backup/writeBackup';
 import { today } from '../../data/clock';
 import { useLibrary } from '../../data/library';
@@ -73,10 +73,10 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       showToast(currentText(backupText)[changed ? 'restored' : 'unchanged'], 'done');
     });
 
-  async function takeBack({ inverse }: RestoreUndo) {
+  async function takeBack(last: RestoreUndo) {
     if (!(await confirm({ title: text.undoTitle, message: text.undoMessage, action: text.undo, destructive: true })))
       return;
-    if (await saveChange(() => inverse, { undo: text.undone })) await keepRestoreUndo(null);
+    if (await saveChange(() => last.inverse, { undo: text.undone })) await finishRestoreUndo(last);
   }
 
   return (

@@ -22,7 +22,8 @@ export function RestoreSheet({ backup, onRestore, onClose }: Props): ReactElemen
   const format = useFormat();
   const here = currentLibrary();
   const isEmpty = here.pieces.size + here.plans.size + here.looks.size + here.kits.size === 0;
-  const photos = [...backup.library.pieces.values()].filter(piece => piece.photo).length;
+  const photos = [...backup.library.pieces.values(), ...backup.waitingPieces].filter(piece => piece.photo).length;
+  const waiting = backup.waitingPieces.length > 0 ? [text.waiting(backup.waitingPieces.length)] : [];
 
   const footer = (
     <>
@@ -36,7 +37,7 @@ export function RestoreSheet({ backup, onRestore, onClose }: Props): ReactElemen
       onClose={onClose}
       footer={footer}
     >
-      <Text font="medium">{libraryWords(backup.library, text.photos(photos))}</Text>
+      <Text font="medium">{libraryWords(backup.library, ...waiting, text.photos(photos))}</Text>
       {!isEmpty && (
         <Text variant="small" tone="muted">
           {text.choiceHint(libraryWords(here))}
