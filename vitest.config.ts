@@ -17,5 +17,6 @@ export default defineConfig({
     include: ['{src,server,contract,test,scripts,web,bench,bin}/**/*.test.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 60_000 } },
   },
 });

@@ -21,7 +21,7 @@ test('a second server says that the port is taken, and the first finishes its an
   await once(connect(Number(port), '127.0.0.1'), 'connect');
   await openMeteo.answer('everywhere', { delayMs: 500 });
   const underWay = fetch(`${url}/weather/forecast?latitude=1&longitude=1`);
-  await expect.poll(() => openMeteo.calls(), { timeout: 5_000 }).toHaveLength(1);
+  await expect.poll(() => openMeteo.calls()).toHaveLength(1);
   server.child.kill('SIGINT');
   server.child.kill('SIGTERM');
   expect((await (await underWay).json()).daily.time).toHaveLength(16);

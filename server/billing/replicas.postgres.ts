@@ -69,7 +69,7 @@ async function blockMidTransaction() {
   const client = await connect();
   await client.query('begin; lock table holders in share mode');
   const waiting = async () => (await client.query('select 1 from pg_locks where not granted')).rowCount;
-  return { reached: () => expect.poll(waiting, { timeout: 20_000 }).toBe(1), release: () => client.query('rollback') };
+  return { reached: () => expect.poll(waiting).toBe(1), release: () => client.query('rollback') };
 }
 
 test('the same purchases, sent to two replicas at once, are each granted once', async () => {

@@ -33,6 +33,7 @@ test('what is logged and sent to Sentry holds no city, position, install id, add
     await app.inject({ url, headers });
   }
   const crash = await app.inject({ url: '/crash?name=Zermatt', headers });
+  await expect.poll(() => received.length).toBeGreaterThanOrEqual(4);
   await app.close();
 
   expect(crash.json().error).toBe('internal_error');

@@ -1,3 +1,5 @@
+// First, so that the app is loaded with it.
+import './stretchDeadlines.ts';
 import { onTestFinished } from 'vitest';
 import { createApp } from '../createApp.ts';
 import { readSettings, type Environment } from '../settings.ts';

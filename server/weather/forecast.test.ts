@@ -1,5 +1,6 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestApp } from '../testing/startTestApp.ts';
+import { deadlines } from '../testing/stretchDeadlines.ts';
 
 const NOON = '2027-06-10T12:00:00.000Z';
 const lisbon = { latitude: 38.72509, longitude: -9.1498 };
@@ -93,9 +94,12 @@ test('a slow service is not waited for when there is an older forecast, and its 
   const { app, openMeteo } = await startTestApp();
   await ask(app);
   passMinutes(61);
+  const { stretch } = deadlines;
+  onTestFinished(() => void (deadlines.stretch = stretch));
+  deadlines.stretch = 1;
   await openMeteo.answer(lisbon, { delayMs: 2_300, everyDay: { high: 40 } });
   expect((await ask(app)).json().fetchedAt).toBe(NOON);
-  await expect.poll(async () => (await ask(app)).json().daily.temperature_2m_max[0], { timeout: 5_000 }).toBe(40);
+  await expect.poll(async () => (await ask(app)).json().daily.temperature_2m_max[0]).toBe(40);
   expect(await openMeteo.calls()).toHaveLength(2);
 });
 

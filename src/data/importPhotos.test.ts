@@ -92,7 +92,7 @@ test('of five photos for a free wardrobe of 38, two are saved and three wait for
   );
 
   await saveEntitlement({ premium: true, checkedAt: new Date().toISOString() });
-  await vi.waitFor(() => expect(waitingPieces()).toEqual([]));
+  await expect.poll(waitingPieces).toEqual([]);
   expect(await storedNames()).toHaveLength(43);
   stopWatching();
 });

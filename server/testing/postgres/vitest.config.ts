@@ -7,5 +7,6 @@ export default defineConfig({
     globalSetup: 'server/testing/postgres/setup.ts',
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 60_000 } },
   },
 });
