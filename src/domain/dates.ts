@@ -31,11 +31,15 @@ export function localDate(moment: Date): IsoDate {
 
 const zoneFormats = new Map<string, Intl.DateTimeFormat>();
 
-/** The date on the calendar of an IANA time zone. */
-export function dateInZone(moment: Date, timeZone: string): IsoDate {
+/** The date in an IANA time zone. Null where the device doesn't know the zone, as older ones don't know Europe/Kyiv. */
+export function dateInZone(moment: Date, timeZone: string): IsoDate | null {
   let format = zoneFormats.get(timeZone);
   if (!format) {
-    format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    try {
+      format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    } catch {
+      return null;
+    }
     zoneFormats.set(timeZone, format);
   }
   const [month, day, year] = format.format(moment).split('/');

@@ -139,6 +139,16 @@ describe('a piece that waits at the free limit', () => {
   });
 });
 
+test("a time zone that this device doesn't know is no damage", async () => {
+  const position = { latitude: 50.45, longitude: 30.52, timezone: 'Europe/Renamed' };
+  const stops = [{ id: 'stop', name: 'Kyiv', region: null, country: null, position, startDate: plan.startDate }];
+  await restore(
+    edited(zip, json => ({ ...json, plans: [{ ...plan, stops }] })),
+    'replace',
+  );
+  expect(currentLibrary().plans.get(plan.id).stops).toEqual(stops);
+});
+
 test('a photo that has gone missing does not stop the backup', async () => {
   await photoFiles.remove('b.jpg');
   const bytes = await backupBytes();

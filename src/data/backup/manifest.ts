@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { dateInZone, isIsoDate } from '../../domain/dates';
+import { isIsoDate } from '../../domain/dates';
 import { DRESS_CODES, FEELS, type Kit, type Look, OCCASIONS, type Piece, type Plan } from '../../domain/model';
 import { dayCount, MAX_DAYS } from '../../domain/plans/revisePlan';
 import { LANGUAGES } from '../../domain/settings';
@@ -21,14 +21,6 @@ const flag = z.boolean();
 
 const distinct = <T extends z.ZodMiniType<{ id: string }>>(record: T) =>
   z.array(record).check(z.refine(records => new Set(records.map(each => each.id)).size === records.length));
-
-function isTimeZone(name: string): boolean {
-  try {
-    return isIsoDate(dateInZone(new Date(), name));
-  } catch {
-    return false;
-  }
-}
 
 const photo = z.object({
   name: z.string().check(z.regex(/^[\w-]{1,100}$/)),
@@ -70,11 +62,7 @@ const thing = {
   perDay: flag,
   grams: z.nullable(count),
 };
-const position = z.object({
-  latitude: z.number(),
-  longitude: z.number(),
-  timezone: z.string().check(z.refine(isTimeZone)),
-});
+const position = z.object({ latitude: z.number(), longitude: z.number(), timezone: text });
 const time = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 
 function keepsItsDates(plan: Plan): boolean {

@@ -62,3 +62,8 @@ test('a forecast is fetched again after three hours, or for a day it lacks', () 
   expect(needsRefresh(forecast, ['2027-06-12'], at('11:01'))).toBe(true);
   expect(needsRefresh(forecast, ['2027-06-26'], at('09:00'))).toBe(true);
 });
+
+test("a time zone that the device doesn't know goes by the device's date", () => {
+  const plan = aPlan({ startDate: '2027-06-09', endDate: '2027-06-10', stops: [stop('Europe/Renamed', '2027-06-09')] });
+  expect(outline(planWeather(plan, sources, noon, '2027-06-10'))).toEqual(['past -', 'within forecast']);
+});

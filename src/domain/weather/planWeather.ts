@@ -32,7 +32,7 @@ export interface PlanWeather {
 }
 
 const LAST_FORECAST_DAY = 15;
-export const FRESH_MS = 3 * 60 * 60_000;
+const FRESH_MS = 3 * 60 * 60_000;
 
 /** Stand-in figures that let the user's word drive the same hints as a forecast. They are never shown. */
 const FEEL_FIGURES: Record<Feel, [high: number, low: number]> = {
