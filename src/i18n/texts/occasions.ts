@@ -86,7 +86,7 @@ const naming = (day: string, main: string) => (plan: Pick<Plan, 'startDate'>, sl
 /** A slot's own label, or its default one. */
 export const slotNameText = defineText({
   en: naming('Day', 'Main'),
-  de: naming('Tag', 'Hauptteil'),
+  de: naming('Tag', 'Hauptprogramm'),
   fr: naming('Jour', 'Moment principal'),
   it: naming('Giorno', 'Momento principale'),
 });

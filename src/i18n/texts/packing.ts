@@ -131,7 +131,7 @@ export const packingText = defineText({
     added: n => plural.it(n, '# voce aggiunta', '# voci aggiunte'),
     alreadyListed: 'Già nella lista',
     numberChanged: 'Quantità aggiornata',
-    tooLong: (start, n) => `“${start}…” supera i ${n} caratteri.`,
+    tooLong: (start, n) => `“${start}…” ha più di ${n} caratteri.`,
     tooMany: n => `Una lista contiene al massimo ${n} extra.`,
     removed: name => `Hai rimosso “${name}”`,
     editItem: name => `Modifica ${name}`,
