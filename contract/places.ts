@@ -24,7 +24,7 @@ export const placeQuery = z.object({
 });
 export type PlaceQuery = z.output<typeof placeQuery>;
 
-export const foundPlace = z.object({
+const foundPlace = z.object({
   name: z.string(),
   /** State, canton or province. Left out where unknown, as is the country. */
   admin1: z.optional(z.string()),

@@ -20,7 +20,7 @@ export const forecastQuery = z.extend(positionQuery, {
 const figures = z.array(z.nullable(z.number()));
 
 /** Parallel arrays by the destination's calendar, in °C, percent and WMO codes. */
-export const dailyForecast = z.object({
+const dailyForecast = z.object({
   time: z.array(z.iso.date()),
   temperature_2m_max: figures,
   temperature_2m_min: figures,

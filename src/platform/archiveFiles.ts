@@ -1,17 +1,8 @@
-import {
-  appendFile,
-  CachesDirectoryPath,
-  exists,
-  mkdir,
-  moveFile,
-  read,
-  stat,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { appendFile, CachesDirectoryPath, mkdir, moveFile, read, stat, writeFile } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { Archives } from './Archives';
+import { removePath } from './removePath';
 
 const FOLDER = `${CachesDirectoryPath}/archives`;
 const PICKED = `${FOLDER}/picked.zip`;
@@ -21,9 +12,7 @@ function cancelledOrThrow(error: unknown): 'cancelled' {
   throw error;
 }
 
-async function forget(): Promise<void> {
-  if (await exists(FOLDER)) await unlink(FOLDER);
-}
+const forget = () => removePath(FOLDER);
 
 /** One archive at a time: each may be as large as the whole wardrobe. */
 async function emptyFolder(): Promise<void> {

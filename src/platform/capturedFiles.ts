@@ -1,7 +1,6 @@
-import { CachesDirectoryPath, exists, unlink } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
+import { removePath } from './removePath';
 
 export const CAPTURE_FOLDER = `${CachesDirectoryPath}/cards`;
 
-export async function forgetCaptures(): Promise<void> {
-  if (await exists(CAPTURE_FOLDER)) await unlink(CAPTURE_FOLDER);
-}
+export const forgetCaptures = (): Promise<void> => removePath(CAPTURE_FOLDER);

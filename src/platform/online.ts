@@ -1,19 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
-import { useSyncExternalStore } from 'react';
+import { create } from 'zustand';
 
 // Left on, NetInfo would test reachability against a Google host.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-let connected = true;
-const listeners = new Set<() => void>();
-NetInfo.addEventListener(state => {
-  connected = state.isConnected !== false;
-  for (const listener of listeners) listener();
-});
+const useNetwork = create(() => ({ isConnected: true }));
+NetInfo.addEventListener(({ isConnected }) => useNetwork.setState({ isConnected: isConnected !== false }));
 
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-export const useOnline = (): boolean => useSyncExternalStore(subscribe, () => connected);
+export const useOnline = (): boolean => useNetwork(network => network.isConnected);

@@ -6,20 +6,18 @@ import {
   readdir,
   readFile,
   stat,
-  unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { PhotoFolder } from './PhotoFolder';
 import { plainFileName } from './plainFileName';
+import { removePath } from './removePath';
 
 const FOLDER = `${DocumentDirectoryPath}/photos`;
 
 export const photoPath = (name: string): string => `${FOLDER}/${plainFileName(name)}`;
 
-async function remove(name: string): Promise<void> {
-  if (await exists(photoPath(name))) await unlink(photoPath(name));
-}
+const remove = async (name: string) => removePath(photoPath(name));
 
 /** Has `write` fill a file under another name, which becomes the real one once it is whole. */
 export async function writePhotoFile(name: string, write: (path: string) => Promise<void>): Promise<void> {

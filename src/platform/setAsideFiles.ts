@@ -1,16 +1,13 @@
-import { DocumentDirectoryPath, exists, mkdir, moveFile, unlink } from '@dr.pogodin/react-native-fs';
+import { DocumentDirectoryPath, exists, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
 import { ANDROID_DATABASE_PATH, IOS_LIBRARY_PATH } from '@op-engineering/op-sqlite';
 import { Platform } from 'react-native';
+import { removePath } from './removePath';
 import type { SetAsideFiles } from './SqliteConnection';
 
 const FOLDER = `${DocumentDirectoryPath}/set-aside`;
 
 /** Where op-sqlite puts a database. */
 const pathOf = (name: string) => `${String(Platform.OS === 'ios' ? IOS_LIBRARY_PATH : ANDROID_DATABASE_PATH)}/${name}`;
-
-async function remove(path: string): Promise<void> {
-  if (await exists(path)) await unlink(path);
-}
 
 export const setAsideFiles: SetAsideFiles = {
   has: name => exists(pathOf(name)),
@@ -24,8 +21,8 @@ export const setAsideFiles: SetAsideFiles = {
     await moveFile(pathOf(successor), pathOf(name));
   },
   async discard(name) {
-    await remove(pathOf(`${name}-journal`));
-    await remove(pathOf(name));
+    await removePath(pathOf(`${name}-journal`));
+    await removePath(pathOf(name));
   },
-  forget: () => remove(FOLDER),
+  forget: () => removePath(FOLDER),
 };

@@ -15,6 +15,3 @@ export async function keepPresentPhotos(): Promise<void> {
   const names = new Set((await photoFiles.list()).map(photoNameOf));
   await photoFiles.write(KEPT_LIST, strToU8([...names].join('\n')));
 }
-
-/** Call this once no set-aside database is left. */
-export const releaseKeptPhotos = (): Promise<void> => photoFiles.remove(KEPT_LIST);

@@ -1,4 +1,4 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { aPiece } from '../../../test/data/build';
 import { filesOfPhoto, photoNameOf } from '../../domain/vision/photoFileNames';
 import { photoFiles } from '../../platform/photoFiles';
@@ -7,7 +7,7 @@ import { commit, libraryQuery } from '../library';
 import { openData } from '../openData';
 import { queryClient } from '../queryClient';
 import { offerUndo } from '../undoOffer';
-import { keepPresentPhotos, releaseKeptPhotos } from './keptPhotos';
+import { keepPresentPhotos, KEPT_LIST } from './keptPhotos';
 import { holdPhoto, keepSweepingPhotos, sweepPhotos, withoutSweeping } from './sweepPhotos';
 
 async function aPhoto(name) {
@@ -44,7 +44,7 @@ test("a deleted piece's photo goes once its undo is over", async () => {
   offerUndo({ ...(await remove(await aStoredPiece('shirt'))), message: 'Deleted' });
   expect(await afterSweep()).toEqual(['shirt']);
   offerUndo(null);
-  await vi.waitFor(async () => expect(await onDisk()).toEqual([]));
+  await expect.poll(onDisk).toEqual([]);
   stop();
 });
 
@@ -66,7 +66,7 @@ test('the photos of a set-aside database stay until it is gone', async () => {
   await keepPresentPhotos();
   await aPhoto('later');
   expect(await afterSweep()).toEqual(['earlier', 'kept']);
-  await releaseKeptPhotos();
+  await photoFiles.remove(KEPT_LIST);
   expect(await afterSweep()).toEqual([]);
 });
 

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import pTimeout from 'p-timeout';
 import { offersResponse, type Period } from '../../../contract/billing';
 import { deviceStore } from '../../platform/store';
 import type { Till } from '../../platform/Till';
@@ -37,14 +38,7 @@ async function fetchShop(): Promise<Shop> {
 }
 
 /** Ten seconds for all of it: registering, the offers and the store's prices. */
-export function loadShop(): Promise<Shop> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The offers took too long')), 10_000);
-    fetchShop()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
+const loadShop = () => pTimeout(fetchShop(), { milliseconds: 10_000 });
 
 export function useOffers() {
   const { data, isError, isFetching, refetch } = useQuery(

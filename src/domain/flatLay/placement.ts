@@ -25,7 +25,7 @@ export interface Placement<G extends Garment = Garment> extends Size {
   tilt: number;
 }
 
-export const MAX_TILT = 6;
+const MAX_TILT = 6;
 
 // The side of a square of the same area, roughly in centimetres, with small things enlarged so that they read.
 const SIDE: Record<Category, number> = {
