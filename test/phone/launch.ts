@@ -4,31 +4,18 @@ import * as documents from './native/documents';
 import * as files from './native/files';
 import * as sqlite from './native/sqlite';
 import * as system from './native/system';
+import { cancelTimers } from './timers';
 
 let running = null;
 
 /** Testing Library, bound to the app that is running. */
 export const app = () => running;
 
-const cancellations = [];
-for (const [name, cancel] of Object.entries({
-  setTimeout: clearTimeout,
-  setInterval: clearInterval,
-  setImmediate: clearImmediate,
-})) {
-  const start = globalThis[name];
-  globalThis[name] = (...args) => {
-    const timer = start(...args);
-    cancellations.push(() => cancel(timer));
-    return timer;
-  };
-}
-
 /** Ends the app's process, and with it its timers and database connections. */
 export async function quit() {
   await running?.cleanup();
   running = null;
-  for (const cancel of cancellations.splice(0)) cancel();
+  cancelTimers();
   for (const connection of device().connections.splice(0)) connection.close();
   delete globalThis.__OPSQLiteProxy;
 }
@@ -51,7 +38,6 @@ export async function launch() {
 
   running = require('@testing-library/react-native/pure');
   expect.extend(require('@testing-library/react-native/matchers'));
-  // With an empty cache, Babel has to compile a screen and its libraries during the first wait for it.
   running.configure({ asyncUtilTimeout: 60_000 });
   await running.render(require('react').createElement(App));
 }
