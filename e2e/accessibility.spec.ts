@@ -113,3 +113,19 @@ test('a day is dressed and packed by keyboard, and the focus is never lost', asy
   await expectOn('Plans');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('arrow keys move through the calendar by day and by week, and along chips', async ({ page }) => {
+  await page.goto('/plans/edit');
+  await page.getByRole('radio', { name: 'Trip', exact: true }).press('ArrowRight');
+  await expect(page.getByRole('radio', { name: 'Event' })).toBeFocused();
+
+  await button(page, /^Dates: /).click();
+  await button(page, 'Next month').click();
+  const day = number => page.getByRole('checkbox', { name: new RegExp(` ${number} `) });
+  await day(10).press('ArrowDown');
+  await expect(day(17)).toBeFocused();
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.press('ArrowUp');
+  await page.keyboard.press('Space');
+  await expect(day(9)).toBeChecked();
+});

@@ -71,7 +71,7 @@ export function Calendar({ first, last, today, min, max, onPick }: Props): React
   }
 
   return (
-    <View>
+    <View role="group" aria-label={format.date(month, 'month')}>
       <View style={box.spread}>
         <IconButton
           icon={ChevronLeft}
