@@ -1,8 +1,8 @@
 import { Plus } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 import type { Piece } from '../../domain/model';
+import { Rect, Svg } from '../../platform/svg';
 import { FlatLay } from '../../ui/FlatLay';
 import { Icon } from '../../ui/Icon';
 import { box } from '../../ui/layout';

@@ -1,8 +1,8 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
 import { fitText, LEADING } from '../../../domain/cards/fitText';
 import type { Piece } from '../../../domain/model';
+import { Svg } from '../../../platform/svg';
 import { FlatLay } from '../../../ui/FlatLay';
 import type { TextProps } from '../../../ui/Text';
 import { Title } from '../../../ui/Title';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import type { Plan } from '../../../domain/model';
 import { placeNames } from '../../../domain/plans/stops';
 import type { PlanWeather as Weather } from '../../../domain/weather/planWeather';
 import { useFormat, useText } from '../../../i18n/locale';
 import { commonText } from '../../../i18n/texts/common';
+import { Path, Svg } from '../../../platform/svg';
 import { useLayout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { ON_TAG, TAG_COLOURS, Theme } from '../../../ui/theme';

@@ -1,7 +1,6 @@
 import { CircleDashed } from 'lucide-react-native';
-import { memo, type ReactElement, startTransition, useEffect, useState } from 'react';
+import { memo, type ReactElement, startTransition, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 import type { IsoDate } from '../../../domain/dates';
 import type { Stop } from '../../../domain/model';
 import { isWet } from '../../../domain/weather/dayWeather';
@@ -9,6 +8,7 @@ import type { PlanDay } from '../../../domain/weather/planWeather';
 import { useFormat, useText } from '../../../i18n/locale';
 import { weatherText } from '../../../i18n/texts/weather';
 import { dayWeatherWords } from '../../../i18n/weatherWords';
+import { Line, Svg } from '../../../platform/svg';
 import { useTextScale } from '../../../platform/textScale';
 import { Icon } from '../../../ui/Icon';
 import { box, useLayout } from '../../../ui/layout';
@@ -17,7 +17,7 @@ import { ON_TAG } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { weatherIcon } from '../../../ui/weatherIcons';
 
-const REST_AFTER_MS = 400;
+const DRAWN_AT_ONCE = 14;
 
 interface DayProps {
   day: PlanDay;
@@ -90,13 +90,9 @@ export function WeatherStrip({ days, onExpect }: { days: PlanDay[]; onExpect: (d
     days.length <= fitting
       ? layout.width / days.length
       : (layout.width + layout.side) / (Math.floor((layout.width + layout.side) / least - 0.5) + 0.5);
-  // What is off the screen waits until the plan's photos are drawn.
-  const [isWhole, setWhole] = useState(days.length <= fitting + 2);
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setWhole(true)), REST_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  const shown = isWhole ? days : days.slice(0, fitting + 2);
+  // A long plan's other days wait until the strip is scrolled.
+  const [isScrolled, setScrolled] = useState(false);
+  const shown = isScrolled || days.length <= DRAWN_AT_ONCE ? days : days.slice(0, fitting + 2);
 
   return (
     <ScrollView
@@ -104,9 +100,10 @@ export function WeatherStrip({ days, onExpect }: { days: PlanDay[]; onExpect: (d
       role="group"
       tabIndex={0}
       aria-label={text.weather}
+      onScroll={() => startTransition(() => setScrolled(true))}
       showsHorizontalScrollIndicator={false}
       style={{ marginHorizontal: -layout.side }}
-      contentContainerStyle={{ paddingHorizontal: layout.side }}
+      contentContainerStyle={{ width: width * days.length + 2 * layout.side, paddingHorizontal: layout.side }}
     >
       {byStop(shown).map(([stop, stay]) => (
         <View key={stop?.id ?? ''} style={{ width: width * stay.length }}>
