@@ -32,7 +32,7 @@ test('a backup moves everything to another browser, and the restore can be undon
   await expect(other.getByText('Backup restored')).toBeVisible();
 
   await other.goto('/wardrobe');
-  await expect(pieceTile(other, '=1+1').locator('img')).toHaveJSProperty('complete', true);
+  await expect(pieceTile(other, '=1+1').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   await other.goto('/backup');
   await button(other, /^Undo the last restore/).click();
   await button(sheet(other), 'Undo the last restore').click();

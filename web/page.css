@@ -48,6 +48,5 @@ body {
 /* The navigator hides a covered screen with `display: none`, which throws its layout away. This keeps it for the way back. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
   content-visibility: hidden;
 }

@@ -10,20 +10,13 @@ function shadowStyle({ colour, offsetY, blur }: NonNullable<PhotoImageProps['sha
     : { filter: [{ dropShadow: { offsetX: 0, offsetY, standardDeviation: blur, color: colour } }] };
 }
 
-export function PhotoImage({
-  fileName,
-  style,
-  fit = 'contain',
-  shadow,
-  onLoad,
-  onMissing,
-}: PhotoImageProps): ReactElement {
+export function PhotoImage({ fileName, style, shadow, onLoad, onMissing }: PhotoImageProps): ReactElement {
   return (
     <View style={[style, shadow && shadowStyle(shadow)]}>
       <Image
         source={{ uri: `file://${photoPath(fileName)}` }}
         style={StyleSheet.absoluteFill}
-        resizeMode={fit}
+        resizeMode="contain"
         fadeDuration={0}
         accessible={false}
         accessibilityIgnoresInvertColors

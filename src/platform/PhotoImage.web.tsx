@@ -1,48 +1,31 @@
-import { type ReactElement, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { View } from 'react-native';
-import { knownPhotoAddress, photoAddress } from './photoAddresses.web';
+import { type ReactElement, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { unstable_createElement as createElement } from 'react-native-web';
+import { loadedPhoto, loadPhoto } from './loadedPhotos.web';
 import type { PhotoImageProps } from './PhotoImageProps';
 
-/** A plain `img`, because react-native-web's Image shows nothing in its first frame. */
-export function PhotoImage({
-  fileName,
-  style,
-  fit = 'contain',
-  shadow,
-  onLoad,
-  onMissing,
-}: PhotoImageProps): ReactElement {
-  const [found, setFound] = useState<{ fileName: string; address: string }>();
-  const address = knownPhotoAddress(fileName) ?? (found?.fileName === fileName ? found.address : undefined);
-  const reportMissing = useEffectEvent(() => onMissing?.());
+/** A plain `img` that is given its photo without another render. react-native-web's Image shows nothing in its first frame. */
+export function PhotoImage({ fileName, previewName, style, shadow, onLoad, onMissing }: PhotoImageProps): ReactElement {
+  const ref = useRef<HTMLImageElement>(null);
+  const report = useEffectEvent((isFound: boolean) => (isFound ? onLoad : onMissing)?.());
 
   useLayoutEffect(() => {
-    if (address) return;
+    const image = ref.current!;
+    const atOnce = loadedPhoto(fileName) ?? (previewName && loadedPhoto(previewName));
+    if (atOnce) image.src = atOnce;
     let wanted = true;
-    void photoAddress(fileName).then(made => {
+    void loadPhoto(fileName).then(address => {
       if (!wanted) return;
-      if (made) setFound({ fileName, address: made });
-      else reportMissing();
+      if (address && address !== atOnce) image.src = address;
+      report(address !== null);
     });
     return () => {
       wanted = false;
     };
-  }, [fileName, address]);
+  }, [fileName, previewName]);
 
-  const filter = shadow && `drop-shadow(0 ${shadow.offsetY}px ${shadow.blur}px ${shadow.colour})`;
-  return (
-    <View style={style} aria-busy={!address}>
-      {address && (
-        <img
-          key={address}
-          src={address}
-          alt=""
-          draggable={false}
-          style={{ position: 'absolute', width: '100%', height: '100%', objectFit: fit, filter }}
-          onLoad={() => onLoad?.()}
-          onError={() => onMissing?.()}
-        />
-      )}
-    </View>
-  );
+  const filter = shadow && { filter: `drop-shadow(0 ${shadow.offsetY}px ${shadow.blur}px ${shadow.colour})` };
+  return createElement('img', { ref, alt: '', draggable: false, style: [styles.image, style, filter] });
 }
+
+const styles = StyleSheet.create({ image: { flexShrink: 0 } });

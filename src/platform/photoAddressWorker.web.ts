@@ -1,8 +1,13 @@
 import { fileOf } from './photoDirectory.web';
 
-async function addressOf(name: string): Promise<[name: string, address: string][]> {
+export interface AddressedFile {
+  address: string;
+  bytes: number;
+}
+
+async function addressOf(name: string): Promise<[string, AddressedFile][]> {
   const file = await fileOf(name).catch(() => null);
-  return file ? [[name, URL.createObjectURL(file)]] : [];
+  return file ? [[name, { address: URL.createObjectURL(file), bytes: file.size }]] : [];
 }
 
 onmessage = async ({ data: names, ports }: MessageEvent<string[]>) => {

@@ -1,10 +1,10 @@
-// Each address points at the file on disk and holds none of its bytes, so all of them can be kept.
-const addresses = new Map<string, string>();
+import type { AddressedFile } from './photoAddressWorker.web';
 
-export const knownPhotoAddress = (name: string): string | undefined => addresses.get(name);
+// Each address points at the file on disk and holds none of its bytes, so all of them can be kept.
+const addresses = new Map<string, AddressedFile>();
 
 export function forgetAddress(name: string): void {
-  const address = addresses.get(name);
+  const address = addresses.get(name)?.address;
   if (address) URL.revokeObjectURL(address);
   addresses.delete(name);
 }
@@ -24,13 +24,14 @@ async function lookUp(names: Set<string>): Promise<void> {
   batch = undefined;
   const { port1, port2 } = new MessageChannel();
   startAddressWorker().postMessage([...names], [port2]);
-  const { data } = await new Promise<MessageEvent<[string, string][]>>(resolve => (port1.onmessage = resolve));
+  const { data } = await new Promise<MessageEvent<[string, AddressedFile][]>>(resolve => (port1.onmessage = resolve));
   port1.close();
   for (const [name, address] of data) if (!addresses.has(name)) addresses.set(name, address);
 }
 
 /** Null if the file is missing. */
-export async function photoAddress(name: string): Promise<string | null> {
+export async function photoAddress(name: string): Promise<AddressedFile | null> {
+  if (addresses.has(name)) return addresses.get(name)!;
   const names = batch?.names ?? new Set<string>();
   names.add(name);
   await (batch ??= { names, done: lookUp(names) }).done;

@@ -1,7 +1,13 @@
+import { releasePhoto } from './loadedPhotos.web';
 import { forgetAddress } from './photoAddresses.web';
 import { fileOf, folder, nullIfMissing } from './photoDirectory.web';
 import type { PhotoFolder } from './PhotoFolder';
 import { plainFileName } from './plainFileName';
+
+function forget(name: string): void {
+  releasePhoto(name);
+  forgetAddress(name);
+}
 
 export const photoFiles: PhotoFolder = {
   async write(name, bytes) {
@@ -10,7 +16,7 @@ export const photoFiles: PhotoFolder = {
       const stream = await handle.createWritable();
       await stream.write(bytes as Uint8Array<ArrayBuffer>);
       await stream.close();
-      forgetAddress(name);
+      forget(name);
     } catch (error) {
       if ((await handle.getFile()).size === 0) await photoFiles.remove(name);
       throw error;
@@ -31,7 +37,7 @@ export const photoFiles: PhotoFolder = {
     return names;
   },
   async remove(name) {
-    forgetAddress(name);
+    forget(name);
     await (await folder()).removeEntry(plainFileName(name)).catch(nullIfMissing);
   },
 };

@@ -7,10 +7,14 @@ import { currentSettings } from '../data/settings';
 import { admitWaitingWithPremium } from '../data/waitingPieces';
 import { watchOverFiles } from '../data/watchOverFiles';
 import { pruneWeather } from '../data/weather/storedWeather';
+import type { Piece } from '../domain/model';
+import { photoFileNames } from '../domain/vision/photoFileNames';
+import { soonShown } from '../domain/wardrobe/soonShown';
 import { applyLocale } from '../i18n/locale';
 import { holdClosingWhile } from '../platform/appLock';
 import { onForegroundChange } from '../platform/foreground';
 import { startMonitoring } from '../platform/monitoring';
+import { readPhotosAhead } from '../platform/readAhead';
 import { SCREENS, TABS } from './screens';
 import { startReminders } from './startReminders';
 
@@ -24,6 +28,9 @@ async function preloadScreens(): Promise<void> {
   }
 }
 
+const thumbnailOf = ({ photo }: Piece) =>
+  photo ? photoFileNames(photo)[photo.cutout?.shown ? 'cutoutThumbnail' : 'thumbnail'] : [];
+
 export function startChores(): () => void {
   startMonitoring();
   holdClosingWhile(() => useImport.getState().running);
@@ -31,6 +38,7 @@ export function startChores(): () => void {
   void forgetOldRestore();
   void pruneWeather(currentLibrary().plans.values(), today());
   const stops = [
+    readPhotosAhead(soonShown(currentLibrary(), today()).flatMap(thumbnailOf)),
     watchEntitlement(),
     startReminders(),
     watchOverFiles(),

@@ -12,8 +12,6 @@ interface Props extends PieceActions {
   height: number;
   /** Shows a whole plan's best pieces instead of every piece of one look. */
   spread?: boolean;
-  /** Pieces drop into place, and make room for each other. */
-  settle?: boolean;
 }
 
 function sameProps(a: Props, b: Props): boolean {
@@ -24,7 +22,7 @@ function sameProps(a: Props, b: Props): boolean {
 }
 
 /** Pieces laid out as on a bed. Unless they can be pressed, it reads as one list of their names. */
-export const FlatLay = memo(function FlatLay({ pieces, width, height, spread, settle = false, ...actions }: Props) {
+export const FlatLay = memo(function FlatLay({ pieces, width, height, spread, ...actions }: Props) {
   const placements = useMemo(() => {
     const garments = pieces.map(piece => ({ ...piece, ...pictureShape(piece), piece }));
     return width > 0 && height > 0 ? (spread ? layOutSpread : layOutLook)(garments, { width, height }) : [];
@@ -43,7 +41,7 @@ export const FlatLay = memo(function FlatLay({ pieces, width, height, spread, se
           key={placement.garment.id}
           piece={placement.garment.piece}
           placement={placement}
-          motion={!settle ? 'none' : pieces === opening ? 'glide' : 'drop'}
+          isNew={pieces !== opening}
           {...actions}
         />
       ))}

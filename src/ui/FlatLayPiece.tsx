@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import type { Placement } from '../domain/flatLay/placement';
 import type { Piece } from '../domain/model';
 import { box } from './layout';
@@ -8,6 +7,7 @@ import { TARGET } from './theme';
 import { Touchable } from './Touchable';
 
 export interface PieceActions {
+  /** With this, pieces also drop into place and make room for each other. */
   onPressPiece?: (piece: Piece) => void;
   /** What pressing does, such as "Remove Red knit". */
   pressLabel?: (piece: Piece) => string;
@@ -16,37 +16,28 @@ export interface PieceActions {
 interface Props extends PieceActions {
   piece: Piece;
   placement: Placement;
-  /** `drop` also animates its arrival. */
-  motion: 'none' | 'glide' | 'drop';
+  /** It came after the screen opened. */
+  isNew: boolean;
 }
 
-export function FlatLayPiece({ piece, placement, motion, onPressPiece, pressLabel }: Props) {
-  const least = onPressPiece ? TARGET : 0;
-  const [width, height] = [Math.max(placement.width, least), Math.max(placement.height, least)];
-  const left = placement.left - (width - placement.width) / 2;
-  const top = placement.top - (height - placement.height) / 2;
-  const picture = <PiecePicture piece={piece} width={placement.width} height={placement.height} />;
-  const content = onPressPiece ? (
-    <Touchable
-      label={pressLabel?.(piece) ?? piece.name}
-      onPress={() => onPressPiece(piece)}
-      style={[box.centre, { width, height }]}
-    >
-      {picture}
-    </Touchable>
-  ) : (
-    picture
-  );
+export function FlatLayPiece({ piece, placement, isNew, onPressPiece, pressLabel }: Props) {
+  const { left, top, width, height, tilt } = placement;
+  if (!onPressPiece) {
+    const place = { position: 'absolute', left, top, transform: [{ rotate: `${tilt}deg` }] } as const;
+    return <PiecePicture piece={piece} width={width} height={height} place={place} />;
+  }
 
-  if (motion !== 'none')
-    return (
-      <Settling drops={motion === 'drop'} {...{ left, top, width, height, tilt: placement.tilt }}>
-        {content}
-      </Settling>
-    );
+  const target = { width: Math.max(width, TARGET), height: Math.max(height, TARGET) };
+  const corner = { left: left - (target.width - width) / 2, top: top - (target.height - height) / 2 };
   return (
-    <View style={{ position: 'absolute', left, top, width, height, transform: [{ rotate: `${placement.tilt}deg` }] }}>
-      {content}
-    </View>
+    <Settling drops={isNew} tilt={tilt} {...corner} {...target}>
+      <Touchable
+        label={pressLabel?.(piece) ?? piece.name}
+        onPress={() => onPressPiece(piece)}
+        style={[box.centre, target]}
+      >
+        <PiecePicture piece={piece} width={width} height={height} />
+      </Touchable>
+    </Settling>
   );
 }

@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Size } from '../domain/flatLay/placement';
 import type { Photo } from '../domain/model';
 import { PHOTO_EDGES, photoFileNames } from '../domain/vision/photoFileNames';
@@ -13,6 +13,8 @@ interface Props extends Size {
   piece: Pictured;
   /** For a tile: a square photo covers it, and any other picture keeps a margin. */
   fill?: boolean;
+  /** Where it lies in its parent. */
+  place?: ViewStyle;
 }
 
 interface PhotoProps extends Size {
@@ -36,14 +38,6 @@ function shadowFor({ width, height }: Size) {
   return { colour: '#171A2647', offsetY: reach, blur: reach };
 }
 
-function Cutout({ photo, onMissing, ...room }: PhotoProps) {
-  const size = contain(photo.cutout?.aspect ?? 1, room);
-  const fileName = photoFileNames(photo)[needsFull(size) ? 'cutout' : 'cutoutThumbnail'];
-  return (
-    <WatchedPhoto key={fileName} fileName={fileName} style={size} shadow={shadowFor(size)} onMissing={onMissing} />
-  );
-}
-
 /** The chosen part of the photo, covering the given size. */
 function Uncut({ photo, onMissing, ...size }: PhotoProps) {
   const frame = shownFrame(photo);
@@ -51,12 +45,14 @@ function Uncut({ photo, onMissing, ...size }: PhotoProps) {
   const height = width / photo.aspect;
   const left = size.width / 2 - (frame.x + frame.width / 2) * width;
   const top = size.height / 2 - (frame.y + frame.height / 2) * height;
-  const fileName = photoFileNames(photo)[needsFull({ width, height }) ? 'full' : 'thumbnail'];
+  const { full, thumbnail } = photoFileNames(photo);
+  const fileName = needsFull({ width, height }) ? full : thumbnail;
   return (
     <View style={[size, styles.window]}>
       <WatchedPhoto
         key={fileName}
         fileName={fileName}
+        previewName={thumbnail}
         style={{ position: 'absolute', left, top, width, height }}
         onMissing={onMissing}
       />
@@ -76,15 +72,32 @@ function Print({ photo, onMissing, ...room }: PhotoProps) {
 }
 
 /** A piece's cut-out, else its photo, else our drawing of it. It is decoration: whatever holds it carries the label. */
-export const PiecePicture = memo(function PiecePicture({ piece: { photo, type, colour }, width, height, fill }: Props) {
+export const PiecePicture = memo(function PiecePicture({ piece, width, height, fill, place }: Props) {
+  const { photo, type, colour } = piece;
   const [missing, setMissing] = useState<{ photo: Photo; file: 'cutout' | 'photo' }>();
   const lost = missing?.photo === photo ? missing.file : null;
   const room = fill ? { width: width * TILE_SHARE, height: height * TILE_SHARE } : { width, height };
 
+  if (photo?.cutout?.shown && !lost) {
+    const size = contain(photo.cutout.aspect, room);
+    const { cutout, cutoutThumbnail } = photoFileNames(photo);
+    const fileName = needsFull(size) ? cutout : cutoutThumbnail;
+    // Margins centre it, which saves a view round each of the dozens of cut-outs on a screen.
+    const margins = { marginHorizontal: (width - size.width) / 2, marginVertical: (height - size.height) / 2 };
+    return (
+      <WatchedPhoto
+        key={fileName}
+        fileName={fileName}
+        previewName={cutoutThumbnail}
+        style={{ ...place, ...size, ...margins }}
+        shadow={shadowFor(size)}
+        onMissing={() => setMissing({ photo, file: 'cutout' })}
+      />
+    );
+  }
+
   function picture() {
     if (!photo || lost === 'photo') return <GarmentDrawing type={type} colour={colour} {...room} />;
-    if (photo.cutout?.shown && !lost)
-      return <Cutout photo={photo} onMissing={() => setMissing({ photo, file: 'cutout' })} {...room} />;
     const props = { photo, onMissing: () => setMissing({ photo, file: 'photo' }) };
     return fill && photo.crop !== 'whole' ? (
       <Uncut {...props} width={width} height={height} />
@@ -92,9 +105,7 @@ export const PiecePicture = memo(function PiecePicture({ piece: { photo, type, c
       <Print {...props} {...room} />
     );
   }
-
-  if (!photo && !fill) return picture();
-  return <View style={[box.centre, { width, height }]}>{picture()}</View>;
+  return <View style={[box.centre, { ...place, width, height }]}>{picture()}</View>;
 });
 
 const styles = StyleSheet.create({ window: { overflow: 'hidden' }, paper: { backgroundColor: '#FFFFFF' } });

@@ -46,7 +46,6 @@ export function Stage({ pieces, name, width, height, onName, onRemove, hintBar }
           </View>
           <View style={[box.centre, { height: layHeight }]}>
             <FlatLay
-              settle
               pieces={pieces}
               width={width - 40}
               height={layHeight - 8}
