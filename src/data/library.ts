@@ -1,4 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
+import { useShallow } from 'zustand/react/shallow';
 import { agreeOn, applyChange, type Change, changeBetween, EMPTY_LIBRARY } from '../domain/change';
 import type { Library, Plan, Stamp } from '../domain/model';
 import { newId } from '../platform/newId';
@@ -22,6 +23,9 @@ export function useLibrary<T>(select: (library: Library) => T): T {
 export const usePieces = (): Library['pieces'] => useLibrary(library => library.pieces);
 export const useLooks = (): Library['looks'] => useLibrary(library => library.looks);
 export const usePlans = (): Library['plans'] => useLibrary(library => library.plans);
+export function useWardrobe(): Pick<Library, 'pieces' | 'looks'> {
+  return useLibrary(useShallow(({ pieces, looks }) => ({ pieces, looks })));
+}
 export const usePlan = (id: string): Plan | undefined => useLibrary(library => library.plans.get(id));
 
 export const currentStamp = (): Stamp => ({ newId, now: new Date().toISOString() });

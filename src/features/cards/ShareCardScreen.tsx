@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { useLooks, usePieces, usePlan } from '../../data/library';
+import { usePlan, useWardrobe } from '../../data/library';
 import { dressedSlots } from '../../domain/cards/cardPages';
 import { useText } from '../../i18n/locale';
 import { cardsText } from '../../i18n/texts/cards';
@@ -14,9 +14,8 @@ import { CardStudio } from './CardStudio';
 export function ShareCardScreen({ navigation, route: { params } }: ScreenProps<'ShareCard'>): ReactElement {
   const text = useText(cardsText);
   const plan = usePlan(params.planId);
-  const pieces = usePieces();
-  const looks = useLooks();
-  const dressed = useMemo(() => (plan ? dressedSlots({ pieces, looks }, plan) : []), [pieces, looks, plan]);
+  const wardrobe = useWardrobe();
+  const dressed = useMemo(() => (plan ? dressedSlots(wardrobe, plan) : []), [wardrobe, plan]);
   if (!plan) return <Gone />;
 
   return (

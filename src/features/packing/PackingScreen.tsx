@@ -2,7 +2,7 @@ import { RefreshCw } from 'lucide-react-native';
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../data/clock';
-import { useLibrary, useLooks, usePieces, usePlan } from '../../data/library';
+import { useLibrary, usePlan, useWardrobe } from '../../data/library';
 import { usePlanWeather } from '../../data/weather/usePlanWeather';
 import type { PackItem, Plan } from '../../domain/model';
 import { bagWeight } from '../../domain/packing/bagWeight';
@@ -44,8 +44,7 @@ function Packing({ plan, route, navigation }: ScreenProps<'Packing'> & { plan: P
   const status = useText(packingStatusText);
   const names = useText(presetNames);
   const { side, height, largeText } = useLayout();
-  const [pieces, looks] = [usePieces(), useLooks()];
-  const wardrobe = useMemo(() => ({ pieces, looks }), [pieces, looks]);
+  const wardrobe = useWardrobe();
   const weather = usePlanWeather(plan).byDate;
   const isOver = plan.endDate < useToday();
   const list = useRef<PackingListHandle>(null);

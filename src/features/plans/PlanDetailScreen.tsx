@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Luggage, Plus, Share, WandSparkles } from 'lucide-react-native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { currentStamp, usePlan } from '../../data/library';
+import { currentStamp, usePlan, useWardrobe } from '../../data/library';
 import { usePlanWeather } from '../../data/weather/usePlanWeather';
 import { lookPieces } from '../../domain/looks/lookPieces';
 import type { Plan, Slot } from '../../domain/model';
@@ -34,7 +34,8 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
   const { width, side, height, largeText } = useLayout('wide');
   const { count, size } = columnsOf(width, largeText ? 260 : 200, GAP, 2);
   const weather = usePlanWeather(plan);
-  const { wardrobe, pieces, progress } = usePlanContents(plan);
+  const wardrobe = useWardrobe();
+  const { pieces, progress } = usePlanContents(plan);
   const [withMenu, setWithMenu] = useState<Slot | null>(null);
   const [edited, setEdited] = useState<Slot | null>(null);
   const planId = plan.id;

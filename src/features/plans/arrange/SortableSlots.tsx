@@ -2,7 +2,7 @@ import { ArrowDown, ArrowUp, GripVertical } from 'lucide-react-native';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { useLooks, usePieces } from '../../../data/library';
+import { useWardrobe } from '../../../data/library';
 import { lookPieces } from '../../../domain/looks/lookPieces';
 import type { Plan, Slot } from '../../../domain/model';
 import { editPlan } from '../../../domain/plans/editPlan';
@@ -42,7 +42,7 @@ export function SortableSlots({ plan, slots, scroller }: Props): ReactElement {
   const nameOf = useText(slotNameText);
   const format = useFormat();
   const colours = useColours();
-  const wardrobe = { pieces: usePieces(), looks: useLooks() };
+  const wardrobe = useWardrobe();
   const { width, largeText } = useLayout();
   const height = 72 * Math.max(1, useTextScale() * 0.75);
   const areDays = slots[0]?.kind === 'day';

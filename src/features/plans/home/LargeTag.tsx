@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../data/clock';
+import { useWardrobe } from '../../../data/library';
 import { daysBetween } from '../../../domain/dates';
 import { lookPieces } from '../../../domain/looks/lookPieces';
 import type { Plan } from '../../../domain/model';
@@ -15,13 +16,13 @@ import { Icon } from '../../../ui/Icon';
 import { box, useLayout } from '../../../ui/layout';
 import { OCCASION_ICONS } from '../../../ui/occasionIcons';
 import { Stitches } from '../../../ui/Stitches';
+import { TagFrame } from '../../../ui/TagFrame';
 import { Text } from '../../../ui/Text';
 import { LIGHT, RADIUS } from '../../../ui/theme';
 import { Title, titleSize } from '../../../ui/Title';
 import { Touchable } from '../../../ui/Touchable';
 import { usePlanContents } from '../../shared/usePlanContents';
 import { StaleLine } from './StaleLine';
-import { TagFrame } from '../../../ui/TagFrame';
 import { TodayWeather } from './TodayWeather';
 
 /** The next plan. While it is under way, it shows today's look and weather. */
@@ -32,7 +33,8 @@ export const LargeTag = memo(function LargeTag({ plan }: { plan: Plan }) {
   const navigation = useNavigation();
   const today = useToday();
   const { width, largeText } = useLayout();
-  const { wardrobe, pieces, progress } = usePlanContents(plan);
+  const wardrobe = useWardrobe();
+  const { pieces, progress } = usePlanContents(plan);
   const wait = daysBetween(today, plan.startDate);
   const isUnderWay = wait <= 0;
   const { slots } = plan;

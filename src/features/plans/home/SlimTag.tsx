@@ -9,12 +9,12 @@ import { FlatLay } from '../../../ui/FlatLay';
 import { Icon } from '../../../ui/Icon';
 import { box, useLayout } from '../../../ui/layout';
 import { OCCASION_ICONS } from '../../../ui/occasionIcons';
+import { TagFrame } from '../../../ui/TagFrame';
 import { Text } from '../../../ui/Text';
 import { Title } from '../../../ui/Title';
 import { Touchable } from '../../../ui/Touchable';
 import { usePlanContents } from '../../shared/usePlanContents';
 import { StaleLine } from './StaleLine';
-import { TagFrame } from '../../../ui/TagFrame';
 
 export const SlimTag = memo(function SlimTag({ plan }: { plan: Plan }) {
   const common = useText(commonText);
