@@ -1,6 +1,7 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing } from 'react-native';
-import { NATIVE_DRIVER, useReducedMotion } from '../platform/motion';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Glide } from '../platform/Glide';
+import type { GlideStart } from '../platform/GlideProps';
+import { useReducedMotion } from '../platform/motion';
 
 interface Pose {
   left: number;
@@ -10,17 +11,19 @@ interface Pose {
   tilt: number;
 }
 
-const DURATION = 220;
 const LIFT = 1.12;
 
-interface Move {
-  from: Pose | null;
-  to: Pose;
-  progress: Animated.Value | null;
-}
+const dropOnto = ({ tilt }: Pose, scale: number): GlideStart => ({ x: 0, y: 0, tilt, scale, opacity: 0.2 });
 
-const centre = ({ left, top, width, height }: Pose) => ({ x: left + width / 2, y: top + height / 2 });
-const move = (from: Pose | null, to: Pose) => ({ from, to, progress: new Animated.Value(0) });
+function moveBetween(from: Pose, to: Pose): GlideStart {
+  return {
+    x: from.left - to.left + (from.width - to.width) / 2,
+    y: from.top - to.top + (from.height - to.height) / 2,
+    tilt: from.tilt,
+    scale: from.width / to.width,
+    opacity: 1,
+  };
+}
 
 interface Props extends Pose {
   /** False for what lay there when the screen opened, which starts at rest. */
@@ -29,45 +32,19 @@ interface Props extends Pose {
 }
 
 /** Drops its child into a place, and glides it to each new one. With reduced motion it only fades in. */
-export function Settling({ drops, children, ...pose }: Props) {
+export function Settling({ drops, children, ...pose }: Props): ReactElement {
   const reducesMotion = useReducedMotion();
-  const [{ from, to, progress }, setMove] = useState<Move>(() =>
-    drops ? move(null, pose) : { from: null, to: pose, progress: null },
-  );
-  if (to.left !== pose.left || to.top !== pose.top || to.width !== pose.width) setMove(move(to, pose));
-
-  useLayoutEffect(() => {
-    if (!progress) return;
-    const animation = Animated.timing(progress, {
-      toValue: 1,
-      duration: DURATION,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: NATIVE_DRIVER,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [progress]);
+  const [{ at, start }, setMove] = useState({
+    at: pose,
+    start: drops ? dropOnto(pose, reducesMotion ? 1 : LIFT) : null,
+  });
+  if (at.left !== pose.left || at.top !== pose.top || at.width !== pose.width)
+    setMove({ at: pose, start: reducesMotion ? null : moveBetween(at, pose) });
 
   const { tilt, ...box } = pose;
-  if (!progress) {
-    return (
-      <Animated.View style={{ position: 'absolute', ...box, transform: [{ rotate: `${tilt}deg` }] }}>
-        {children}
-      </Animated.View>
-    );
-  }
-  const start = (!reducesMotion && from) || pose;
-  const between = (first: number, last: number) =>
-    progress.interpolate({ inputRange: [0, 1], outputRange: [first, last] });
-  const transform = [
-    { translateX: between(centre(start).x - centre(pose).x, 0) },
-    { translateY: between(centre(start).y - centre(pose).y, 0) },
-    { rotate: progress.interpolate({ inputRange: [0, 1], outputRange: [`${start.tilt}deg`, `${tilt}deg`] }) },
-    { scale: between(from || reducesMotion ? start.width / pose.width : LIFT, 1) },
-  ];
   return (
-    <Animated.View style={{ position: 'absolute', ...box, opacity: between(from ? 1 : 0.2, 1), transform }}>
+    <Glide start={start} tilt={tilt} style={{ position: 'absolute', ...box }}>
       {children}
-    </Animated.View>
+    </Glide>
   );
 }
