@@ -67,10 +67,14 @@ function columnHeight(column: Column<Garment>, overlap: Overlap): number {
 }
 
 /** Clothes fill columns in reading order; each small thing then takes the first gap that holds it. */
-function intoColumns<G extends Garment>(boxes: Placement<G>[], height: number, overlap: Overlap): Column<G>[] {
+function intoColumns<G extends Garment>(
+  boxes: Placement<G>[],
+  fits: (height: number) => boolean,
+  overlap: Overlap,
+): Column<G>[] {
   const columns: Column<G>[] = [];
   for (const box of boxes) {
-    const hasRoom = (column: Column<G>) => columnHeight([...column, [box]], overlap) <= height;
+    const hasRoom = (column: Column<G>) => fits(columnHeight([...column, [box]], overlap));
     if (isClothing(box.garment)) {
       const last = columns.at(-1);
       const wouldCoverLayer = box.garment.isLayer && last?.some(row => !row[0]?.garment.isLayer) && boxes.length < 8;
@@ -142,9 +146,17 @@ export function layOutLook<G extends Garment>(garments: readonly G[], frame: Siz
   const highest = sum(boxes.map(box => box.height));
 
   let best = { score: 0, placements: boxes };
+  // Up to the lowest column that did not fit, more height gives the same arrangement.
+  let nextChange = 0;
   for (let step = 0; step <= HEIGHTS_TRIED; step++) {
     const height = lowest * (highest / lowest) ** (step / HEIGHTS_TRIED);
-    const placements = place(intoColumns(boxes, height, overlap), overlap);
+    if (height < nextChange) continue;
+    nextChange = Infinity;
+    const fits = (needed: number) => {
+      if (needed > height) nextChange = Math.min(nextChange, needed);
+      return needed <= height;
+    };
+    const placements = place(intoColumns(boxes, fits, overlap), overlap);
     const bounds = boundsOf(placements);
     const score = Math.min(frame.width / bounds.width, frame.height / bounds.height) * grace(placements);
     if (score > best.score) best = { score, placements };
