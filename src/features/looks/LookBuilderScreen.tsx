@@ -32,6 +32,9 @@ import { SavedLookSheet } from './SavedLookSheet';
 import { Stage } from './Stage';
 import { formOf, useLookForm } from './useLookForm';
 
+/** With the hint bar beneath the stage. */
+const BARS_AND_CHIPS = 230;
+
 function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
   const text = useText(looksText);
   const common = useText(commonText);
@@ -73,6 +76,7 @@ function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
   // On a short screen the look scrolls away with the grid, or it would leave no room for it.
   const scrollsAway = !sideBySide && (largeText || height < 640);
   const stageWidth = sideBySide ? Math.round(width * 0.42) : width;
+  const stageHeight = Math.round(sideBySide ? stageWidth * 1.15 : Math.min(Math.max(height * 0.34, 210), 380));
   const gridSide = sideBySide ? 20 : side;
   const stage = (
     <View style={styles.stage}>
@@ -81,7 +85,7 @@ function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
         pieces={pieces}
         name={draft.value.name}
         width={stageWidth}
-        height={Math.round(sideBySide ? stageWidth * 1.15 : Math.min(Math.max(height * 0.34, 210), 380))}
+        height={stageHeight}
         onName={name => draft.update({ name })}
         onRemove={toggle}
         hintBar={
@@ -126,6 +130,7 @@ function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
             pieces={choices}
             view={category}
             width={sideBySide ? width - stageWidth - gridSide : width}
+            taken={sideBySide ? undefined : stageHeight + BARS_AND_CHIPS}
             side={gridSide}
             selected={selected}
             noteOf={inPlan.size > 0 ? piece => (inPlan.has(piece.id) ? text.inPlan : '') : undefined}

@@ -5,6 +5,7 @@ import { columnsOf, useLayout } from '../../ui/layout';
 import { PieceTile, type Tiled, type TileProps } from './PieceTile';
 
 const GAP = 8;
+const HEADER_AND_BAR = 190;
 
 interface Props<T> extends Pick<TileProps<T>, 'onPress' | 'onLongPress'> {
   pieces: readonly T[];
@@ -12,6 +13,8 @@ interface Props<T> extends Pick<TileProps<T>, 'onPress' | 'onLongPress'> {
   view?: string | null;
   /** Of the tiles together. */
   width: number;
+  /** Of the window's height, about what other things take. Only the rows in the rest are drawn for the first frame. */
+  taken?: number;
   /** Horizontal padding. */
   side: number;
   selected?: ReadonlySet<string>;
@@ -35,6 +38,7 @@ export function PieceGrid<T extends Tiled>({
   pieces,
   view,
   width,
+  taken = HEADER_AND_BAR,
   side,
   selected,
   noteOf,
@@ -86,7 +90,7 @@ export function PieceGrid<T extends Tiled>({
         </View>
       )}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: headerHeight + index * rowHeight })}
-      initialNumToRender={Math.ceil((height * 0.6) / rowHeight)}
+      initialNumToRender={Math.max(1, Math.ceil((height - taken) / rowHeight))}
       windowSize={LIST_WINDOW}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
