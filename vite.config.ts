@@ -51,12 +51,22 @@ const compileAhead: Plugin = {
   },
 };
 
+/** Fetches the screens' code along with the page, instead of once the small first file has run. */
+const preloadApp: Plugin = {
+  name: 'preload-app',
+  transformIndexHtml: (_, { bundle = {} }) =>
+    Object.values(bundle)
+      .filter(file => file.name === 'app' || file.name === 'showApp')
+      .map(file => ({ tag: 'link', attrs: { rel: 'modulepreload', href: `/${file.fileName}` }, injectTo: 'head' })),
+};
+
 /** One file for everything that each stage of start-up imports, in place of dozens of small ones. */
 function startUpStage(id: string, build: Rolldown.ChunkingContext): string | null {
   if (stages.size === 0) {
     for (const [entry, stage] of [
       ['web/main.ts', 'boot'],
       ['web/showApp.tsx', 'app'],
+      ['src/features/wardrobe/WardrobeScreen.tsx', 'wardrobe'],
     ] as const) {
       const queue = new Set([normalizePath(resolve(entry))]);
       for (const module of queue) {
@@ -71,7 +81,7 @@ const stages = new Map<string, string>();
 
 export default defineConfig(({ mode }) => ({
   root: 'web',
-  plugins: [react(), worklets, compileAhead, serviceWorker],
+  plugins: [react(), worklets, compileAhead, preloadApp, serviceWorker],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode === 'development'),
