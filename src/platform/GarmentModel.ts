@@ -1,7 +1,7 @@
 import type { InferenceSession, Tensor } from 'onnxruntime-react-native';
 
-/** Log-odds of garment on a square grid, and the chance of each type and colour. */
-export type ModelOutputs = Record<'mask' | 'types' | 'colours', Float32Array>;
+/** Log-odds of garment on a square grid, the chance of each type and colour, and how like known clothes the photo is. */
+export type ModelOutputs = Record<'mask' | 'types' | 'colours', Float32Array> & { familiarity: number };
 
 /** Takes a square of RGB bytes. */
 export type GarmentModel = (rgb: Uint8Array) => Promise<ModelOutputs>;
@@ -12,6 +12,11 @@ export function garmentModelOf(session: InferenceSession, RuntimeTensor: typeof 
     const side = Math.sqrt(rgb.length / 3);
     const outputs = await session.run({ photo: new RuntimeTensor('uint8', rgb, [1, side, side, 3]) });
     const floats = (name: keyof ModelOutputs) => outputs[name]!.data as Float32Array;
-    return { mask: floats('mask'), types: floats('types'), colours: floats('colours') };
+    return {
+      mask: floats('mask'),
+      types: floats('types'),
+      colours: floats('colours'),
+      familiarity: floats('familiarity')[0]!,
+    };
   };
 }

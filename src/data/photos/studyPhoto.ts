@@ -24,15 +24,18 @@ function loadPatiently(): Promise<GarmentModel> {
   });
 }
 
+export const startModel = (): Promise<GarmentModel> => (model ??= loadPatiently());
+
 /** What the model makes of a photo. Null if it cannot load or run: the piece is then added without guesses. */
 export async function studyPhoto(square: Pixels): Promise<{ guess: Guess; outline: Outline | null } | null> {
   try {
-    const run = await (model ??= loadPatiently());
-    const { mask, types, colours } = await run(modelInput(square));
+    const run = await startModel();
+    const { mask, types, colours, familiarity } = await run(modelInput(square));
     const guess = readGuess(types, colours);
     const outline = findOutline(mask, GARMENTS[guess.type].category === 'shoes' ? 'pair' : 'single');
-    // With no clear garment in the photo, the guesses deserve a second look too.
-    return { guess: outline?.clean ? guess : { ...guess, confidence: guess.confidence / 2 }, outline };
+    // Something that the model has never seen, or no clear garment at all, deserves a second look too.
+    const confidence = guess.confidence * familiarity * (outline?.clean ? 1 : 0.5);
+    return { guess: { ...guess, confidence }, outline };
   } catch {
     return null;
   }
