@@ -45,7 +45,7 @@ export const pieceWithPhoto = (fingerprint: string): Piece | undefined =>
 async function importOne(uri: string, namerAmong: NamerAmong): Promise<'added' | 'waiting' | Omit<Skipped, 'file'>> {
   const inspected = await (await import('./photos/inspectPhoto')).inspectPhoto(uri);
   if (!inspected.ok) return { reason: inspected.reason };
-  const twin = pieceWithPhoto(inspected.fingerprint);
+  const twin = pieceWithPhoto(await inspected.fingerprint());
   if (twin) return { reason: 'duplicate', twin: twin.name };
 
   const stored = await (await import('./photos/storePhoto')).storePhoto(uri);

@@ -9,25 +9,33 @@ export interface RawPixels extends Size {
   premultiplied: boolean;
 }
 
+export type PictureFormat = 'jpeg' | 'png';
+
 /** An upright sRGB picture in the memory of the device's image library. */
 export interface Picture extends Readonly<Size> {
   /** A new picture of one frame of this one, in pixels, stretched to `size`. */
   redraw(frame: Size & { x: number; y: number }, size: Size): Promise<Picture>;
   pixels(): Promise<RawPixels>;
   /** Writes to the photo folder, with no metadata. A JPEG gets white behind what is transparent. */
-  save(fileName: string, format: 'jpeg' | 'png'): Promise<void>;
+  save(fileName: string, format: PictureFormat): Promise<void>;
   release(): void;
 }
 
 export const JPEG_QUALITY = 80;
+
+/** What the start of a file says. The size is as stored, before the EXIF orientation turns it. */
+export interface PhotoHeader extends Size {
+  type?: string;
+  orientation?: number;
+}
 
 /** A file that the user picked. */
 export interface PickedFile {
   size: number;
   start(length: number): Promise<Uint8Array>;
   sha256(): Promise<string>;
-  /** `header` is what the start of the file says. */
-  decode(header: { type?: string; orientation?: number }): Promise<Picture>;
+  /** Where that is quicker, the picture comes reduced, but never to less than `edge` on its long side. */
+  decode(header: PhotoHeader, edge: number): Promise<Picture>;
 }
 
 export interface Images {

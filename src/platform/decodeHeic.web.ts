@@ -1,36 +1,29 @@
-// libheif is under the LGPL, so it is served as a file of its own, unchanged, which anyone may replace.
-import libheifAddress from 'libheif-js/libheif-wasm/libheif-bundle.mjs?url';
+import { askWorker } from './askWorker.web';
+import { blankCanvas } from './blankCanvas.web';
+import type { HeicShare } from './heicWorker.web';
+import { PHOTO_THREADS } from './photoThreads.web';
 
-interface HeifImage {
-  get_width(): number;
-  get_height(): number;
-  display(target: ImageData, done: (filled: ImageData | null) => void): void;
-  free(): void;
-}
+const workers: Worker[] = [];
 
-interface Libheif {
-  HeifDecoder: new () => { decode(bytes: Uint8Array): HeifImage[] };
-}
-
-const { default: startLibheif } = (await import(/* @vite-ignore */ libheifAddress)) as { default: () => Libheif };
-// One decoder for all files: it frees a file only when it is given the next.
-const decoder = new (startLibheif().HeifDecoder)();
-
-/** libheif leaves colours as they are stored. iPhones name their wider ones in a profile; others give primaries 12. */
-function colourSpaceOf(bytes: Uint8Array): PredefinedColorSpace {
-  const header = new TextDecoder('latin1').decode(bytes.subarray(0, 16_384)).replaceAll('\0', '');
-  return header.includes('Display P3') || header.includes('colrnclx\f') ? 'display-p3' : 'srgb';
-}
-
-export async function decodeHeic(bytes: Uint8Array): Promise<ImageBitmap> {
-  const found = decoder.decode(bytes);
+/** A camera's HEIC is a grid of tiles. Each worker draws its share on a clear sheet, and the sheets are stacked. */
+export async function decodeHeic(file: Blob, edge: number): Promise<ImageBitmap> {
+  while (workers.length < PHOTO_THREADS)
+    workers.push(new Worker(new URL('./heicWorker.web.ts', import.meta.url), { type: 'module' }));
   try {
-    const [image] = found;
-    if (!image) throw new Error('The HEIC file holds no picture');
-    const target = new ImageData(image.get_width(), image.get_height(), { colorSpace: colourSpaceOf(bytes) });
-    if (!(await new Promise(done => image.display(target, done)))) throw new Error('The HEIC file is damaged');
-    return await createImageBitmap(target);
-  } finally {
-    for (const image of found) image.free();
+    const sheets = await Promise.all(
+      workers.map((worker, turn) =>
+        askWorker<ImageBitmap>(worker, { file, edge, turn, workers: workers.length } satisfies HeicShare),
+      ),
+    );
+    const stack = blankCanvas(sheets[0]!.width, sheets[0]!.height);
+    for (const sheet of sheets) {
+      stack.drawImage(sheet, 0, 0);
+      sheet.close();
+    }
+    return stack.canvas.transferToImageBitmap();
+  } catch (error) {
+    // The others may still be at work on this file.
+    for (const worker of workers.splice(0)) worker.terminate();
+    throw error;
   }
 }

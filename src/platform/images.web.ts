@@ -1,40 +1,28 @@
+import { blankCanvas } from './blankCanvas.web';
+import { decodeHeic } from './decodeHeic.web';
+import { decodeLargeJpeg } from './decodeLargeJpeg.web';
+import { encodeBitmap } from './encodeBitmap.web';
 import { photoFiles } from './photoFiles';
-import { type Images, JPEG_QUALITY, type Picture } from './Picture';
+import type { Images, Picture } from './Picture';
 
-// Canvases stay off the graphics card: their pixels are read straight back.
-function blank(width: number, height: number): OffscreenCanvasRenderingContext2D {
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error('The browser gave no canvas');
-  return context;
-}
-
-function pictureOf(source: ImageBitmap): Picture {
-  const { width, height } = source;
-  function copy(backdrop?: string): OffscreenCanvasRenderingContext2D {
-    const context = blank(width, height);
-    context.fillStyle = backdrop ?? 'transparent';
-    context.fillRect(0, 0, width, height);
-    context.drawImage(source, 0, 0);
-    return context;
-  }
+function pictureOf(source: ImageBitmap | VideoFrame): Picture {
+  const [width, height] =
+    'width' in source ? [source.width, source.height] : [source.displayWidth, source.displayHeight];
   return {
     width,
     height,
     async redraw(frame, size) {
-      const context = blank(size.width, size.height);
-      context.imageSmoothingQuality = 'high';
+      const context = blankCanvas(size.width, size.height);
       context.drawImage(source, frame.x, frame.y, frame.width, frame.height, 0, 0, size.width, size.height);
       return pictureOf(context.canvas.transferToImageBitmap());
     },
     async pixels() {
-      const { data } = copy().getImageData(0, 0, width, height);
+      const context = blankCanvas(width, height);
+      context.drawImage(source, 0, 0);
+      const { data } = context.getImageData(0, 0, width, height);
       return { data: new Uint8Array(data.buffer), width, height, order: 'RGBA', premultiplied: false };
     },
-    async save(fileName, format) {
-      const { canvas } = copy(format === 'jpeg' ? 'white' : undefined);
-      const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: JPEG_QUALITY / 100 });
-      await photoFiles.write(fileName, new Uint8Array(await blob.arrayBuffer()));
-    },
+    save: async (fileName, format) => photoFiles.write(fileName, await encodeBitmap(source, format)),
     release: () => source.close(),
   };
 }
@@ -49,14 +37,14 @@ export const images: Images = {
         const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', await blob.arrayBuffer()));
         return Array.from(digest, byte => byte.toString(16).padStart(2, '0')).join('');
       },
-      async decode({ type }) {
+      async decode(header, edge) {
+        const reduced = header.type === 'jpg' ? await decodeLargeJpeg(blob, header, edge) : null;
         try {
-          return pictureOf(await createImageBitmap(blob));
+          return pictureOf(reduced ?? (await createImageBitmap(blob)));
         } catch (error) {
           // Only Safari reads HEIC by itself.
-          if (type !== 'heic') throw error;
-          const { decodeHeic } = await import('./decodeHeic.web');
-          return pictureOf(await decodeHeic(new Uint8Array(await blob.arrayBuffer())));
+          if (header.type !== 'heic') throw error;
+          return pictureOf(await decodeHeic(blob, edge));
         }
       },
     };

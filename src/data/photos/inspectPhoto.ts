@@ -1,6 +1,6 @@
-import { type ImageMeta, imageMeta } from 'image-meta';
+import { imageMeta } from 'image-meta';
 import { images } from '../../platform/images';
-import type { PickedFile } from '../../platform/Picture';
+import type { PhotoHeader, PickedFile } from '../../platform/Picture';
 import { PHOTO_LIMITS, refused, type Refused } from './photoOutcomes';
 
 /** Enough for nearly every header. Portrait photos can put megabytes of depth map before theirs. */
@@ -8,10 +8,10 @@ const USUAL_HEADER_BYTES = 128 * 1024;
 
 export interface Inspected {
   ok: true;
-  /** The same for the same file, whatever it is called. */
-  fingerprint: string;
   file: PickedFile;
-  header: ImageMeta;
+  header: PhotoHeader;
+  /** The same for the same file, whatever it is called. */
+  fingerprint(): Promise<string>;
 }
 
 /** Checks a picked file without decoding it, so a repeat or a refusal costs no time. */
@@ -20,10 +20,11 @@ export async function inspectPhoto(uri: string): Promise<Inspected | Refused> {
     const file = await images.open(uri);
     if (file.size > PHOTO_LIMITS.megabytes * 1e6) return refused('tooLarge');
     const headerIn = async (length: number) => imageMeta(await file.start(length));
-    const header = await headerIn(USUAL_HEADER_BYTES).catch(() => headerIn(file.size));
-    if (!header.width || !header.height) return refused('unreadable');
-    if (header.width * header.height > PHOTO_LIMITS.megapixels * 1e6) return refused('tooLarge');
-    return { ok: true, fingerprint: (await file.sha256()).slice(0, 32), file, header };
+    const { width, height, type, orientation } = await headerIn(USUAL_HEADER_BYTES).catch(() => headerIn(file.size));
+    if (!width || !height) return refused('unreadable');
+    if (width * height > PHOTO_LIMITS.megapixels * 1e6) return refused('tooLarge');
+    const fingerprint = async () => (await file.sha256()).slice(0, 32);
+    return { ok: true, file, header: { width, height, type, orientation }, fingerprint };
   } catch {
     return refused('unreadable');
   }

@@ -1,6 +1,7 @@
-import type { PhotoJob } from './photoOutcomes';
+import { answerWith } from '../../platform/askWorker.web';
+import { startModel } from './studyPhoto';
 import { writePhotoFiles } from './writePhotoFiles';
 
-addEventListener('message', ({ data }: MessageEvent<PhotoJob>) => {
-  writePhotoFiles(data).then(stored => postMessage(stored), reportError);
-});
+// A photo that needs the model will find out if it fails.
+startModel().catch(() => null);
+answerWith(writePhotoFiles);

@@ -5,3 +5,6 @@ export async function runPhotoJob(job: PhotoJob): Promise<StoredPhoto> {
   const { writePhotoFiles } = await import('./writePhotoFiles');
   return writePhotoFiles(job);
 }
+
+/** Nothing loads ahead on phones: the more memory the app holds, the sooner Android ends it for the camera. */
+export function expectPhotos(): void {}

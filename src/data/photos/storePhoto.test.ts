@@ -1,7 +1,7 @@
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { afterEach, expect, test, vi } from 'vitest';
-import { tshirtOnFloor } from '../../../test/photos/drawnPhotos';
+import { handbagOnFloor, tshirtOnFloor } from '../../../test/photos/drawnPhotos';
 import { filesOfPhoto, photoFileNames } from '../../domain/vision/photoFileNames';
 import { photoFiles } from '../../platform/photoFiles';
 import { inspectPhoto } from './inspectPhoto';
@@ -20,6 +20,7 @@ afterEach(async () => {
 test('a T-shirt on the floor is named and cut out, and its photo is kept whole', async () => {
   const { photo, guess } = await storePhoto(uriOf(jpeg));
   expect(guess).toMatchObject({ type: 'tshirt', colour: 'red' });
+  expect(guess.confidence).toBeGreaterThan(0.6);
   expect(photo).toMatchObject({ aspect: 0.75, cutout: { shown: true, aspect: expect.closeTo(0.96, 1) } });
   expect((await photoFiles.list()).sort()).toEqual(filesOfPhoto(photo).sort());
 
@@ -33,6 +34,12 @@ test('a T-shirt on the floor is named and cut out, and its photo is kept whole',
   expect(floor.length / shown.length).toBeLessThan(0.005);
 });
 
+test('a bag, which the model does not know, is cut out but its guess is worth little', async () => {
+  const bag = await storePhoto(uriOf(await drawn(handbagOnFloor()).jpeg().toBuffer()));
+  expect(bag.photo.cutout).not.toBeNull();
+  expect(bag.guess.confidence).toBeLessThan(0.1);
+});
+
 test('a picture that is already cut out keeps its own edges', async () => {
   const { photo } = await storePhoto(uriOf(await drawn(tshirtOnFloor('#fff', false)).png().toBuffer()));
   expect(photo.cutout).toEqual({ shown: true, aspect: expect.closeTo(0.96, 1) });
@@ -44,8 +51,8 @@ test('the same file has the same fingerprint, known before it is stored', async 
   const [first, other] = await Promise.all(
     [jpeg, await sharp(jpeg).flop().toBuffer()].map(bytes => inspectPhoto(uriOf(bytes))),
   );
-  expect((await storePhoto(uriOf(jpeg))).photo.fingerprint).toBe(first.fingerprint);
-  expect(other.fingerprint).not.toBe(first.fingerprint);
+  expect((await storePhoto(uriOf(jpeg))).photo.fingerprint).toBe(await first.fingerprint());
+  expect(await other.fingerprint()).not.toBe(await first.fingerprint());
 });
 
 test('a header behind long metadata is found', async () => {
@@ -90,7 +97,7 @@ test('a model that is slow to come holds photos up for a minute, and serves thos
   await vi.advanceTimersByTimeAsync(60_000);
   vi.useRealTimers();
   expect(await first).toBeNull();
-  download.resolve(async () => ({ mask: new Float32Array(4), types: [1], colours: [1] }));
+  download.resolve(async () => ({ mask: new Float32Array(4), types: [1], colours: [1], familiarity: 1 }));
   await download.promise;
   expect(await studyPhoto(square)).toMatchObject({ guess: { type: 'tshirt', colour: 'black' } });
 });

@@ -1,12 +1,14 @@
 import type { Photo } from '../../domain/model';
 import { cutOut } from '../../domain/vision/cutOut';
 import { drawnFrame } from '../../domain/vision/drawnFrame';
-import { type Frame, inPixels, shrunk, type Size, WHOLE } from '../../domain/vision/frames';
+import type { Outline } from '../../domain/vision/findOutline';
+import { type Frame, inPixels, shrunk, WHOLE } from '../../domain/vision/frames';
 import { INPUT_SIDE } from '../../domain/vision/modelInput';
-import { PHOTO_EDGES, photoFileNames } from '../../domain/vision/photoFileNames';
+import { PHOTO_EDGES, type PhotoFileNames, photoFileNames } from '../../domain/vision/photoFileNames';
+import type { Pixels } from '../../domain/vision/Pixels';
 import { images } from '../../platform/images';
 import { photoFiles } from '../../platform/photoFiles';
-import type { Picture } from '../../platform/Picture';
+import type { Picture, PictureFormat } from '../../platform/Picture';
 import { inspectPhoto } from './inspectPhoto';
 import { type PhotoJob, refused, type StoredPhoto } from './photoOutcomes';
 import { studyPhoto } from './studyPhoto';
@@ -20,42 +22,51 @@ async function withPicture<T>(coming: Promise<Picture>, work: (picture: Picture)
   return work(picture).finally(() => picture.release());
 }
 
+/** Fails only once both have ended, so that nothing is still being written when the clean-up starts. */
+async function both<A, B>(first: Promise<A>, second: Promise<B>): Promise<[A, B]> {
+  await Promise.allSettled([first, second]);
+  return Promise.all([first, second]);
+}
+
 function part(picture: Picture, frame: Frame, edge: number): Promise<Picture> {
   const pixels = inPixels(frame, picture);
   return picture.redraw(pixels, shrunk(pixels, edge));
 }
 
-const aspectOf = ({ width, height }: Size) => width / height;
+/** Gives the picture's aspect. */
+async function saveWithThumbnail(picture: Picture, format: PictureFormat, name: string, thumbnailName: string) {
+  await both(
+    picture.save(name, format),
+    withPicture(part(picture, WHOLE, PHOTO_EDGES.thumbnail), thumbnail => thumbnail.save(thumbnailName, format)),
+  );
+  return picture.width / picture.height;
+}
 
-async function saveWithThumbnail(
-  picture: Picture,
-  format: 'jpeg' | 'png',
-  name: string,
-  thumbnailName: string,
-): Promise<number> {
-  await picture.save(name, format);
-  await withPicture(part(picture, WHOLE, PHOTO_EDGES.thumbnail), thumbnail => thumbnail.save(thumbnailName, format));
-  return aspectOf(picture);
+async function saveCutout(
+  whole: Picture,
+  square: Pixels,
+  outline: Outline | null,
+  files: PhotoFileNames,
+): Promise<Photo['cutout']> {
+  const save = (picture: Picture) => saveWithThumbnail(picture, 'png', files.cutout, files.cutoutThumbnail);
+  const ownFrame = drawnFrame(square, outline);
+  if (ownFrame) return { shown: true, aspect: await withPicture(part(whole, ownFrame, PHOTO_EDGES.cutout), save) };
+  if (!outline) return null;
+  const pixels = await withPicture(part(whole, outline.frame, PHOTO_EDGES.cutout), picture => picture.pixels());
+  cutOut(pixels, outline);
+  return { shown: outline.clean, aspect: await withPicture(images.fromPixels(pixels), save) };
 }
 
 async function saveAll(whole: Picture, name: string, fingerprint: string): Promise<StoredPhoto> {
   const files = photoFileNames({ name });
-  const saveCutout = (picture: Picture) => saveWithThumbnail(picture, 'png', files.cutout, files.cutoutThumbnail);
-  const aspect = await saveWithThumbnail(whole, 'jpeg', files.full, files.thumbnail);
-
   const stretched = whole.redraw(inPixels(WHOLE, whole), { width: INPUT_SIDE, height: INPUT_SIDE });
   const square = await withPicture(stretched, picture => picture.pixels());
+  // The model goes alone: its threads wait for each other, so other work beside it costs more than it saves.
   const study = await studyPhoto(square);
-  const ownFrame = drawnFrame(square, study?.outline);
-
-  let cutout: Photo['cutout'] = null;
-  if (ownFrame) {
-    cutout = { shown: true, aspect: await withPicture(part(whole, ownFrame, PHOTO_EDGES.cutout), saveCutout) };
-  } else if (study?.outline) {
-    const pixels = await withPicture(part(whole, study.outline.frame, PHOTO_EDGES.cutout), picture => picture.pixels());
-    cutOut(pixels, study.outline);
-    cutout = { shown: study.outline.clean, aspect: await withPicture(images.fromPixels(pixels), saveCutout) };
-  }
+  const [aspect, cutout] = await both(
+    saveWithThumbnail(whole, 'jpeg', files.full, files.thumbnail),
+    saveCutout(whole, square, study?.outline ?? null, files),
+  );
   return { ok: true, photo: { name, fingerprint, aspect, cutout }, guess: study?.guess ?? null };
 }
 
@@ -63,11 +74,12 @@ async function saveAll(whole: Picture, name: string, fingerprint: string): Promi
 export async function writePhotoFiles({ uri, name }: PhotoJob): Promise<StoredPhoto> {
   const inspected = await inspectPhoto(uri);
   if (!inspected.ok) return inspected;
-  const decoded = inspected.file.decode(inspected.header);
-  const whole = await withPicture(decoded, picture => part(picture, WHOLE, PHOTO_EDGES.full)).catch(() => null);
-  if (!whole) return refused('unreadable');
+  const decoded = inspected.file.decode(inspected.header, PHOTO_EDGES.full);
+  const reduced = withPicture(decoded, picture => part(picture, WHOLE, PHOTO_EDGES.full));
+  const [whole, fingerprint] = await both(reduced, inspected.fingerprint()).catch(() => []);
+  if (!whole || !fingerprint) return refused('unreadable');
   try {
-    return await saveAll(whole, name, inspected.fingerprint);
+    return await saveAll(whole, name, fingerprint);
   } catch (error) {
     await Promise.allSettled(Object.values(photoFileNames({ name })).map(file => photoFiles.remove(file)));
     return refused(DISK_FULL.test(String(error)) ? 'diskFull' : 'failed');

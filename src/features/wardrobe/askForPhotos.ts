@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { readDocument, writeDocument } from '../../data/documents';
+import { expectPhotos } from '../../data/photos/runPhotoJob';
 import { currentText } from '../../i18n/locale';
 import { photoText } from '../../i18n/texts/photos';
 import { pickPhotos, strandedPhotos } from '../../platform/picker';
@@ -24,6 +25,7 @@ async function explain(problem: PickProblem): Promise<void> {
 export async function askForPhotos(source: PickSource, editor: string | null = null): Promise<PickedPhoto[]> {
   mayRescue = false;
   if (source === 'camera' && editor) void writeDocument('draft', CAMERA_KEY, editor);
+  expectPhotos();
   const picked = await pickPhotos(source);
   void writeDocument('draft', CAMERA_KEY, null);
   if (Array.isArray(picked)) return picked;
