@@ -45,8 +45,6 @@ body {
   }
 }
 
-/* The navigator hides a covered screen with `display: none`, which throws its layout away. This keeps it for the way back. */
-#root [aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  content-visibility: hidden;
+.dims-when-pressed:active:not([aria-disabled='true']) {
+  opacity: 0.6;
 }

@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useSettings } from '../data/settings';
 import type { Routes } from '../features/routes';
 import { applyLocale } from '../i18n/locale';
+import { createStack } from '../platform/createStack';
 import { useColours } from '../ui/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { HomeScreen } from './HomeScreen';
@@ -15,7 +15,7 @@ import { SCREENS } from './screens';
 import { startBackgroundWork } from './startBackgroundWork';
 import { UndoBar } from './UndoBar';
 
-const Stack = createNativeStackNavigator<Routes>();
+const Stack = createStack<Routes>();
 
 // Pushed rather than presented as modals, so that sheets, toasts and pickers can show above them on iOS.
 const RISING: readonly string[] = ['PlanEditor', 'LookBuilder', 'PieceEditor', 'ShareCard', 'PlanForMe', 'Paywall'];
