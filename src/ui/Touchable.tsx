@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { dimmedWhenPressed } from '../platform/pressLook';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: () => unknown;
@@ -17,10 +18,10 @@ export function Touchable({ onPress, label, role = 'button', style, disabled, ..
       aria-label={label}
       disabled={disabled}
       onPress={() => void onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={dimmedWhenPressed([style, disabled && styles.disabled])}
       {...rest}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
+const styles = StyleSheet.create({ disabled: { opacity: 0.4 } });
