@@ -1,7 +1,6 @@
-import { Bookmark, WandSparkles } from 'lucide-react-native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { currentLibrary, useLibrary, usePieces, usePlan } from '../../data/library';
+import { currentLibrary, usePieces, usePlan } from '../../data/library';
 import { usePlanWeather, useWeatherRefresh } from '../../data/weather/usePlanWeather';
 import { lookHints } from '../../domain/looks/hints';
 import { planPieces } from '../../domain/looks/lookPieces';
@@ -12,25 +11,23 @@ import { CATEGORIES, type Category } from '../../domain/wardrobe/garments';
 import { useFormat, useText } from '../../i18n/locale';
 import { commonText } from '../../i18n/texts/common';
 import { looksText } from '../../i18n/texts/looks';
-import { showToast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
 import { box, useLayout } from '../../ui/layout';
 import { Menu } from '../../ui/Menu';
 import { NavBar } from '../../ui/NavBar';
-import { BottomBar, Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import type { ScreenProps } from '../routes';
 import { CategoryChips } from '../shared/CategoryChips';
 import { DraftNotice } from '../shared/DraftNotice';
 import { Gone } from '../shared/Gone';
 import { PieceGrid } from '../shared/PieceGrid';
-import { useSuggestLook } from '../shared/useSuggestLook';
 import { WeatherCredit } from '../shared/WeatherCredit';
 import { HintBar } from './HintBar';
+import { LookActions } from './LookActions';
 import { NoPieces } from './NoPieces';
-import { SavedLookSheet } from './SavedLookSheet';
 import { Stage } from './Stage';
-import { formOf, useLookForm } from './useLookForm';
+import { useLookForm } from './useLookForm';
 
 /** With the hint bar beneath the stage. */
 const BARS_AND_CHIPS = 230;
@@ -41,14 +38,11 @@ function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
   const format = useFormat();
   const { width, side, height, largeText } = useLayout('wide');
   const wardrobe = usePieces();
-  const hasLooks = useLibrary(library => library.looks.size > 0);
   const planWeather = usePlanWeather(plan);
   useWeatherRefresh(planWeather);
   const weather = planWeather.byDate.get(slot.date);
   const { draft, pieces, nameError, toggle, save, sharedBy, dismissShared } = useLookForm(plan.id, slot);
-  const suggestLook = useSuggestLook(plan, slot);
   const [category, setCategory] = useState<Category | null>(null);
-  const [picksSaved, setPicksSaved] = useState(false);
 
   const [inPlan] = useState(
     () =>
@@ -65,12 +59,6 @@ function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
   // An ordinary day needs no word on its dress code.
   const dressCode = code === 'casual' && slot.time === null ? null : code;
   const hints = lookHints(pieces, plan, slot, weather);
-
-  async function suggest() {
-    const suggestion = await suggestLook();
-    if ('missing' in suggestion) showToast(suggestion.missing);
-    else draft.update(suggestion);
-  }
 
   const sideBySide = width >= 680;
   // On a short screen the look scrolls away with the grid, or it would leave no room for it.
@@ -149,23 +137,7 @@ function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
           />
         </View>
       </View>
-      {wardrobe.size > 0 && (
-        <BottomBar line tight>
-          {hasLooks && (
-            <Button
-              kind="link"
-              icon={Bookmark}
-              title={text.useSaved}
-              onPress={() => setPicksSaved(true)}
-              style={styles.link}
-            />
-          )}
-          <Button kind="link" icon={WandSparkles} title={text.suggest} onPress={suggest} style={styles.link} />
-        </BottomBar>
-      )}
-      {picksSaved && (
-        <SavedLookSheet onPick={look => draft.update(formOf(look))} onClose={() => setPicksSaved(false)} />
-      )}
+      {wardrobe.size > 0 && <LookActions plan={plan} slot={slot} onChange={draft.update} />}
       {sharedBy !== null && (
         <Menu
           title={text.sharedTitle}
@@ -192,5 +164,4 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   column: { flexGrow: 0, flexShrink: 0 },
   gap: { height: 6 },
-  link: { flexGrow: 1, flexShrink: 1 },
 });

@@ -13,18 +13,18 @@ import { saveChange } from '../shared/saveChange';
 import { type Draft, useDraft } from '../shared/useDraft';
 import { useOnce } from '../shared/useOnce';
 
-interface Form {
+export interface LookForm {
   name: string;
   pieceIds: readonly string[];
   sourceId: string | null;
 }
 
-export function formOf(look: Look | undefined): Form {
+export function formOf(look: Look | undefined): LookForm {
   return { name: look?.name ?? '', pieceIds: look?.pieceIds ?? [], sourceId: look?.id ?? null };
 }
 
 interface LookFormState {
-  draft: Draft<Form>;
+  draft: Draft<LookForm>;
   pieces: Piece[];
   nameError: string | null;
   toggle: (piece: Piece) => void;

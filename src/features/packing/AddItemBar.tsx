@@ -1,5 +1,5 @@
 import { ArrowUp, Ellipsis, Plus } from 'lucide-react-native';
-import { type ReactElement, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parseLines } from '../../domain/packing/parseLines';
 import { typedThings } from '../../domain/packing/things';
@@ -24,7 +24,7 @@ interface Props {
   onMore: () => void;
 }
 
-export function AddItemBar({ planId, onAdd, onMore }: Props): ReactElement {
+export const AddItemBar = memo(function AddItemBar({ planId, onAdd, onMore }: Props) {
   const text = useText(packingText);
   const common = useText(commonText);
   const names = useText(presetNames);
@@ -84,7 +84,7 @@ export function AddItemBar({ planId, onAdd, onMore }: Props): ReactElement {
       </View>
     </BottomBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   middle: { justifyContent: 'center' },

@@ -106,7 +106,6 @@ export function PackingList({ planId, rows, editing, header, onEdit, onOpenKit, 
       renderItem={renderRow}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-
       contentContainerStyle={{ paddingHorizontal: side, paddingBottom: UNDO_BAR_ROOM }}
       ListHeaderComponent={header}
     />

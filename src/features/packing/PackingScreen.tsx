@@ -59,6 +59,8 @@ function Packing({ plan, route, navigation }: ScreenProps<'Packing'> & { plan: P
   );
   const editItem = useCallback((item: PackItem) => setSheet({ kind: 'item', itemId: item.id }), []);
   const openKit = useCallback((kit: BuiltInKit) => setSheet({ kind: 'kit', key: kit }), []);
+  const openTools = useCallback(() => setSheet({ kind: 'tools' }), []);
+  const followExtras = useCallback(() => list.current?.followExtras(), []);
 
   function refresh() {
     if (!isStale && plan.listBuilt) showToast(text.upToDate);
@@ -118,7 +120,7 @@ function Packing({ plan, route, navigation }: ScreenProps<'Packing'> & { plan: P
         onEdit={editItem}
         onOpenKit={openKit}
       />
-      <AddItemBar planId={plan.id} onAdd={() => list.current?.followExtras()} onMore={() => show({ kind: 'tools' })} />
+      <AddItemBar planId={plan.id} onAdd={followExtras} onMore={openTools} />
       {sheet && (
         <PackingSheets
           sheet={sheet}

@@ -14,6 +14,10 @@ import { NavBar } from '../../../ui/NavBar';
 import { ON_TAG, TAG_COLOURS, Theme } from '../../../ui/theme';
 import { useDeletePlan } from '../useDeletePlan';
 
+function DarkStatusBar(): ReactElement | false {
+  return useIsFocused() && <StatusBar barStyle="dark-content" />;
+}
+
 /** Back, and the plan's menu. */
 export function PlanBar({ plan, isDressed }: { plan: Plan; isDressed: boolean }): ReactElement {
   const text = useText(planDetailText);
@@ -26,7 +30,7 @@ export function PlanBar({ plan, isDressed }: { plan: Plan; isDressed: boolean })
 
   return (
     <View style={{ paddingTop: useSafeAreaInsets().top, backgroundColor: TAG_COLOURS[plan.occasion] }}>
-      {useIsFocused() && <StatusBar barStyle="dark-content" />}
+      <DarkStatusBar />
       <Theme value={ON_TAG}>
         <NavBar leave="back" measure="wide" onLeave={() => navigation.goBack()}>
           <IconButton icon={Ellipsis} label={common.more} onPress={() => setShowsMenu(true)} style={styles.more} />

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { currentLibrary } from '../../data/library';
 import { usePlanWeather } from '../../data/weather/usePlanWeather';
 import type { Piece, Plan, Slot } from '../../domain/model';
-import { runInSlices } from './runInSlices';
+import { runInSlices } from '../shared/runInSlices';
 
 type Suggestion = { pieceIds: string[] } | { missing: string };
 
