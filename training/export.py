@@ -41,32 +41,16 @@ def prefixed(model, prefix):
     return compose.add_prefix(model, prefix, rename_inputs=False, rename_outputs=False).graph
 
 
-def use_fast_gelu(graph):
-    """Swaps the five nodes of each exact GELU for the runtime's tanh form: within 0.0005, in a third of the time."""
-    nodes = [node for node in graph.node if node.op_type != "Constant"]
-    for place in [place for place, node in enumerate(nodes) if node.op_type == "Erf"]:
-        *replaced, last = gelu = nodes[place - 1 : place + 4]
-        assert [node.op_type for node in gelu] == ["Div", "Erf", "Add", "Mul", "Mul"]
-        last.CopyFrom(helper.make_node("FastGelu", gelu[0].input[:1], list(last.output), last.name, domain="com.microsoft"))
-        for node in replaced:
-            graph.node.remove(node)
-    used = {name for node in graph.node for name in node.input}
-    for node in [node for node in graph.node if node.op_type == "Constant" and node.output[0] not in used]:
-        graph.node.remove(node)
-
-
 first = exported(Bytes(), {"photo": torch.zeros(1, SIDE, SIDE, 3, dtype=torch.uint8)}, ["floats"])
 backbone = onnx.load(WORK / "backbone.onnx")
 for node in backbone.graph.node:
     node.input[:] = ["floats" if name == "photo" else name for name in node.input]
 backbone.graph.input[0].name = "floats"
-use_fast_gelu(backbone.graph)
 last = exported(Heads(), {"floats": torch.rand(1, 3, SIDE, SIDE), "tokens": torch.rand(1, GRID**2 + 1, 3 * WIDTH)}, ["mask", "types", "colours", "familiarity"])
 
 graphs = [prefixed(first, "a"), prefixed(backbone, "b"), prefixed(last, "c")]
 nodes, weights = ([item for graph in graphs for item in getattr(graph, kind)] for kind in ("node", "initializer"))
-opsets = [*last.opset_import, helper.make_opsetid("com.microsoft", 1)]
-model = helper.make_model(helper.make_graph(nodes, "garments", first.graph.input, last.graph.output, weights), opset_imports=opsets, ir_version=8)
+model = helper.make_model(helper.make_graph(nodes, "garments", first.graph.input, last.graph.output, weights), opset_imports=last.opset_import, ir_version=8)
 onnx.checker.check_model(model)
 
 onnx.save(model, HERE / "../assets/model/garments.onnx")
