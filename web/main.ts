@@ -1,10 +1,11 @@
 import { startAddressWorker } from '../src/platform/photoAddresses.web';
+import { askSqlite } from '../src/platform/sqlite.web';
 import { startUp } from '../src/shell/startUp';
 import { keepForOffline } from './keepForOffline';
 
-// This file is small, so SQLite's worker and the fonts get going while the screens' code is still loading.
+// A worker cannot start while the page is busy, so the screens' code runs once SQLite's worker is on its way.
+void Promise.allSettled([askSqlite('hello')]).then(() => import('./showApp'));
 void startUp();
 startAddressWorker();
 for (const font of document.fonts) if (font.unicodeRange === 'U+0-10FFFF') void font.load().catch(() => null);
-void import('./showApp');
 keepForOffline();

@@ -17,6 +17,8 @@ const pool = async (): Promise<SAHPoolUtil> => (await engine).installOpfsSAHPool
 const connections = new Map<string, Database>();
 
 const jobs = {
+  /** Answers as soon as this worker runs, before SQLite has loaded. */
+  hello: (): void => {},
   async open(name: string): Promise<void> {
     connections.set(name, new (await pool()).OpfsSAHPoolDb(`/${name}`));
   },
