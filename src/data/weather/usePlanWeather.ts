@@ -47,7 +47,11 @@ async function load(kind: WeatherKind, position: Position): Promise<null> {
   }
 }
 
-export type Refresh = 'idle' | 'loading' | 'offline' | 'failed';
+export type Refresh = 'idle' | 'loading' | 'loadingTypical' | 'offline' | 'failed';
+
+/** Whether a plan's first weather is on its way. */
+export const isAwaited = ({ byDate }: PlanWeather, refresh: Refresh): boolean =>
+  byDate.size === 0 && (refresh === 'loading' || refresh === 'loadingTypical');
 
 /** Fetches what is stale or missing: when a screen opens, the dates or places change, or the network returns. */
 export function useWeatherRefresh({ days }: PlanWeather): Refresh {
@@ -71,7 +75,7 @@ export function useWeatherRefresh({ days }: PlanWeather): Refresh {
     queryClient,
   );
   // A place's first request may outlast the backend's patience while it reads the archive.
-  useQueries(
+  const typicals = useQueries(
     {
       queries: far.map(([position]) => ({
         queryKey: ['typical', position],
@@ -86,5 +90,6 @@ export function useWeatherRefresh({ days }: PlanWeather): Refresh {
 
   if (!online) return 'offline';
   if (forecasts.some(query => query.isFetching)) return 'loading';
-  return forecasts.some(query => query.isError) ? 'failed' : 'idle';
+  if (forecasts.some(query => query.isError)) return 'failed';
+  return typicals.some(query => query.isFetching) ? 'loadingTypical' : 'idle';
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isAwaited, useWeatherRefresh } from '../../../data/weather/usePlanWeather';
 import type { Plan } from '../../../domain/model';
 import { placeNames } from '../../../domain/plans/stops';
 import type { PlanWeather as Weather } from '../../../domain/weather/planWeather';
@@ -26,11 +27,12 @@ export function PlanHeader({ plan, weather, looks, pieces }: Props): ReactElemen
   const common = useText(commonText);
   const format = useFormat();
   const { width, side } = useLayout('wide');
+  const refresh = useWeatherRefresh(weather);
   const colour = TAG_COLOURS[plan.occasion];
   const full = width + 2 * side;
   const places = placeNames(plan);
   // The strip names the places too, but only the first two are sure to be in view.
-  const hasStrip = weather.byDate.size > 0 && weather.days.length > 1;
+  const hasStrip = (weather.byDate.size > 0 || isAwaited(weather, refresh)) && weather.days.length > 1;
   const place = (!hasStrip || places.length > 2) && places.join(', ');
   const facts = [
     plan.isSample && common.sample,
@@ -58,7 +60,7 @@ export function PlanHeader({ plan, weather, looks, pieces }: Props): ReactElemen
               {plan.note}
             </Text>
           )}
-          <PlanWeather planId={plan.id} weather={weather} />
+          <PlanWeather planId={plan.id} weather={weather} refresh={refresh} />
         </View>
       </Theme>
     </View>

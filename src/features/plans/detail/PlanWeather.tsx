@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { MapPin, Thermometer } from 'lucide-react-native';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWeatherRefresh } from '../../../data/weather/usePlanWeather';
+import { isAwaited, type Refresh } from '../../../data/weather/usePlanWeather';
 import type { IsoDate } from '../../../domain/dates';
 import type { PlanWeather as Weather } from '../../../domain/weather/planWeather';
 import { useFormat, useText } from '../../../i18n/locale';
 import { weatherText } from '../../../i18n/texts/weather';
+import { useTextScale } from '../../../platform/textScale';
 import { Button } from '../../../ui/Button';
 import { box } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -15,14 +16,20 @@ import { Touchable } from '../../../ui/Touchable';
 import { WeatherFootnote } from '../WeatherFootnote';
 import { WeatherLine } from '../WeatherLine';
 import { ExpectationSheet } from './ExpectationSheet';
-import { WeatherStrip } from './WeatherStrip';
+import { stripHeight, WeatherStrip } from './WeatherStrip';
+
+interface Props {
+  planId: string;
+  weather: Weather;
+  refresh: Refresh;
+}
 
 /** The weather strip, and what there is to say where it has gaps. */
-export const PlanWeather = memo(function PlanWeather({ planId, weather }: { planId: string; weather: Weather }) {
+export const PlanWeather = memo(function PlanWeather({ planId, weather, refresh }: Props) {
   const text = useText(weatherText);
   const format = useFormat();
   const navigation = useNavigation();
-  const refresh = useWeatherRefresh(weather);
+  const textScale = useTextScale();
   const [expecting, setExpecting] = useState<IsoDate | null>(null);
   const days = weather.days.filter(day => day.reach !== 'past' || day.weather);
   const [first] = days;
@@ -30,16 +37,28 @@ export const PlanWeather = memo(function PlanWeather({ planId, weather }: { plan
 
   const isKnown = weather.byDate.size > 0;
   const lacksPlace = days.find(day => day.reach === 'noPlace' && !day.weather);
-  const isLoading = refresh === 'loading' && !isKnown;
+  const isComing = isAwaited(weather, refresh);
   const far = days.find(day => day.reach === 'beyond');
   const notes = [
-    isLoading && text.loading,
     refresh === 'failed' && text.unavailable,
     far && (far === first ? text.notYet : `${format.range(far.date, days.at(-1)?.date ?? far.date)}: ${text.notYet}`),
   ].filter(Boolean);
 
+  const isTypical = far !== undefined;
+  const lineHeight = isTypical ? TARGET - 12 : 22;
+
   return (
     <View style={styles.weather}>
+      {isComing && (
+        // It holds the weather's room, so that the days beneath stay under the finger.
+        <View
+          style={[box.centre, { minHeight: weather.days.length > 1 ? stripHeight(textScale, isTypical) : lineHeight }]}
+        >
+          <Text role="status" variant="small" tone="muted">
+            {text.loading}
+          </Text>
+        </View>
+      )}
       {isKnown && weather.days.length > 1 && <WeatherStrip days={days} onExpect={setExpecting} />}
       {weather.days.length === 1 && first.weather && (
         <View role="group" aria-label={text.weather}>
@@ -53,7 +72,7 @@ export const PlanWeather = memo(function PlanWeather({ planId, weather }: { plan
         </View>
       )}
       {notes.map(note => (
-        <Text key={String(note)} role="status" variant={isKnown ? 'caption' : 'small'} tone="muted">
+        <Text key={String(note)} role="status" variant={isKnown || isComing ? 'caption' : 'small'} tone="muted">
           {note}
         </Text>
       ))}
@@ -66,11 +85,11 @@ export const PlanWeather = memo(function PlanWeather({ planId, weather }: { plan
             onPress={() => navigation.navigate('PlanEditor', { planId })}
           />
         )}
-        {!isKnown && !isLoading && (
+        {!isKnown && !isComing && (
           <Button kind="link" icon={Thermometer} title={text.setYours} onPress={() => setExpecting(first.date)} />
         )}
       </View>
-      {days.some(day => day.weather && day.weather.source !== 'expected') && (
+      {(isComing || days.some(day => day.weather && day.weather.source !== 'expected')) && (
         <WeatherFootnote fetchedAt={weather.fetchedAt} />
       )}
       {expecting && (

@@ -80,6 +80,12 @@ function byStop(days: PlanDay[]): [Stop | undefined, PlanDay[]][] {
   return [...new Set(days.map(day => day.stop))].map(stop => [stop, days.filter(day => day.stop === stop)]);
 }
 
+/** The height of a strip of figures before it is drawn: its lines of text, the icon and the gaps. */
+export function stripHeight(textScale: number, isTypical: boolean): number {
+  const line = (size: number) => Math.round(size * Math.min(textScale, 2) * 1.32);
+  return 2 * line(12) + line(14) + 40 + (isTypical ? line(11) + 3 : 0);
+}
+
 export function WeatherStrip({ days, onExpect }: { days: PlanDay[]; onExpect: (date: IsoDate) => void }): ReactElement {
   const text = useText(weatherText);
   const layout = useLayout('wide');
