@@ -52,6 +52,25 @@ test('Check 11: cold weather hint', async ({ page, openMeteo }) => {
   await expect(page.getByText('Add a layer?')).toHaveCount(0);
 });
 
+for (const [kind, start, days] of [
+  ['forecast', 2, 3],
+  ['forecast', 2, 1],
+  ['typical', 60, 3],
+]) {
+  test(`the days stay where they are when ${kind} weather arrives for a ${days}-day plan`, async ({ page }) => {
+    const late = Promise.withResolvers();
+    await page.route(/\/weather\//, route => late.promise.then(() => route.continue()));
+    await createPlan(page, { start: inDays(start), days, places: ['Oslo'] });
+    await expect(page.getByText('Getting the weather…')).toBeVisible();
+    const before = await slotTile(page, 'Day 1').boundingBox();
+    late.resolve();
+    await expect(strip(page)).toContainText('°');
+    expect(await slotTile(page, 'Day 1').boundingBox()).toEqual(before);
+    const credit = await page.getByRole('link', { name: /Open-Meteo/ }).boundingBox();
+    expect(credit.height).toBeGreaterThanOrEqual(48);
+  });
+}
+
 test('unknown figures are dashes and give no hint', async ({ page, openMeteo }) => {
   await openMeteo.answer(AT.Graz, {
     days: { [inDays(2)]: { high: 21, low: 9, rainChance: null }, [inDays(3)]: { high: null, low: 9, rainChance: 70 } },

@@ -87,11 +87,7 @@ function LookBuilder({ plan, slot }: { plan: Plan; slot: Slot }): ReactElement {
           {nameError}
         </Text>
       )}
-      {weather && weather.source !== 'expected' && (
-        <View style={!largeText && styles.credit}>
-          <WeatherCredit />
-        </View>
-      )}
+      {weather && weather.source !== 'expected' && <WeatherCredit style={!largeText && styles.credit} />}
     </View>
   );
   const chips = wardrobe.size > 0 && <CategoryChips value={category} onChange={setCategory} side={gridSide} />;
@@ -160,7 +156,8 @@ export function LookBuilderScreen({ route }: ScreenProps<'LookBuilder'>): ReactE
 
 const styles = StyleSheet.create({
   stage: { gap: 6, paddingTop: 2, paddingBottom: 8 },
-  credit: { alignItems: 'flex-end', marginTop: -6, marginBottom: -12 },
+  // The chips lie just below, so its room for the thumb is above.
+  credit: { alignSelf: 'flex-end', paddingTop: 28, paddingBottom: 0, marginTop: -32, marginBottom: -10 },
   sideBySide: { flexDirection: 'row' },
   column: { flexGrow: 0, flexShrink: 0 },
   gap: { height: 6 },

@@ -18,9 +18,9 @@ export function WeatherFootnote({ fetchedAt }: { fetchedAt: Instant | null }): R
           {text.updated(format.moment(fetchedAt))}
         </Text>
       )}
-      <WeatherCredit />
+      <WeatherCredit style={styles.credit} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ apart: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ apart: { justifyContent: 'space-between' }, credit: { marginVertical: -12 } });

@@ -100,8 +100,10 @@ export function SettingsScreen(): ReactElement {
           </View>
         </Labelled>
         <View>
-          <WeatherCredit />
-          <CreditLink title={text.places} address="https://www.geonames.org/" />
+          <View style={[box.wrap, { columnGap: 16 }]}>
+            <WeatherCredit />
+            <CreditLink title={text.places} address="https://www.geonames.org/" />
+          </View>
           <Text variant="caption" size={11} tone="muted">{`Trip Outfit Planner · ${text.version(APP_VERSION)}`}</Text>
         </View>
       </Body>

@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Text } from '../../ui/Text';
+import { TARGET } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-/** Small print that leads to a source of data. */
-export function CreditLink({ title, address }: { title: string; address: string }): ReactElement {
+interface Props {
+  title: string;
+  address: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Small print that leads to a source of data. Its padding is for the thumb, and may overlap what cannot be tapped. */
+export function CreditLink({ title, address, style }: Props): ReactElement {
   return (
-    <Touchable role="link" style={styles.link} onPress={() => Linking.openURL(address)}>
+    <Touchable role="link" style={[styles.link, style]} onPress={() => Linking.openURL(address)}>
       <Text variant="caption" size={11} tone="muted" style={styles.text}>
         {title}
       </Text>
@@ -15,6 +22,6 @@ export function CreditLink({ title, address }: { title: string; address: string 
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: 24, justifyContent: 'center', flexShrink: 1 },
+  link: { minHeight: TARGET, paddingTop: 12, paddingBottom: 12, justifyContent: 'center', flexShrink: 1 },
   text: { textDecorationLine: 'underline' },
 });
