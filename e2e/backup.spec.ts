@@ -36,6 +36,6 @@ test('a backup moves everything to another browser, and the restore can be undon
   await other.goto('/backup');
   await button(other, /^Undo the last restore/).click();
   await button(sheet(other), 'Undo the last restore').click();
-  await expect(other.getByText('0 plans, 0 pieces and 0 looks')).toBeVisible();
+  await expect(other.getByText('Nothing here yet')).toBeVisible();
   await other.close();
 });

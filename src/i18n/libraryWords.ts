@@ -2,13 +2,15 @@ import type { Library } from '../domain/model';
 import { currentFormat, currentText } from './locale';
 import { commonText } from './texts/common';
 
-/** "2 plans, 30 pieces and 5 looks" */
-export function libraryWords({ plans, pieces, looks }: Library, ...more: string[]): string {
+/** "2 plans, 30 pieces and 5 looks", without what there is none of. A number stays on the line of its noun. */
+export function libraryWords({ plans, pieces, looks }: Library, ...more: (string | false)[]): string {
   const common = currentText(commonText);
-  return currentFormat().list([
-    common.planCount(plans.size),
-    common.pieces(pieces.size),
-    common.looks(looks.size),
+  const counts = [
+    plans.size > 0 && common.planCount(plans.size),
+    pieces.size > 0 && common.pieces(pieces.size),
+    looks.size > 0 && common.looks(looks.size),
     ...more,
-  ]);
+  ].filter(count => count !== false);
+  const named = counts.length > 0 ? counts : [common.pieces(0)];
+  return currentFormat().list(named.map(count => count.replace(' ', '\u00a0')));
 }

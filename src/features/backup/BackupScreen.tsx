@@ -28,6 +28,7 @@ import { Text } from '../../ui/Text';
 import { Title } from '../../ui/Title';
 import type { ScreenProps } from '../routes';
 import { saveChange } from '../shared/saveChange';
+import { holdsNothing } from './holdsNothing';
 import { RestoreSheet } from './RestoreSheet';
 import { useBackupJob } from './useBackupJob';
 import { wardrobeCsv } from './wardrobeCsv';
@@ -84,7 +85,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       <NavBar leave="back" title={title} onLeave={() => navigation.goBack()} />
       <Body>
         <View style={box.stack}>
-          <Title variant="title">{libraryWords(library)}</Title>
+          <Title variant="title">{holdsNothing(library) ? text.nothingYet : libraryWords(library)}</Title>
           <Text tone="muted">{text.intro}</Text>
         </View>
         {problem && <Notice warning icon={TriangleAlert} text={`${text.problem[problem]} ${text.refused}.`} />}

@@ -9,6 +9,7 @@ import { backupText } from '../../i18n/texts/backup';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { holdsNothing } from './holdsNothing';
 
 interface Props {
   backup: Backup;
@@ -21,9 +22,9 @@ export function RestoreSheet({ backup, onRestore, onClose }: Props): ReactElemen
   const text = useText(backupText);
   const format = useFormat();
   const here = currentLibrary();
-  const isEmpty = here.pieces.size + here.plans.size + here.looks.size + here.kits.size === 0;
+  const isEmpty = holdsNothing(here);
   const photos = [...backup.library.pieces.values(), ...backup.waitingPieces].filter(piece => piece.photo).length;
-  const waiting = backup.waitingPieces.length > 0 ? [text.waiting(backup.waitingPieces.length)] : [];
+  const waiting = backup.waitingPieces.length;
 
   const footer = (
     <>
@@ -37,7 +38,9 @@ export function RestoreSheet({ backup, onRestore, onClose }: Props): ReactElemen
       onClose={onClose}
       footer={footer}
     >
-      <Text font="medium">{libraryWords(backup.library, ...waiting, text.photos(photos))}</Text>
+      <Text font="medium">
+        {libraryWords(backup.library, waiting > 0 && text.waiting(waiting), photos > 0 && text.photos(photos))}
+      </Text>
       {!isEmpty && (
         <Text variant="small" tone="muted">
           {text.choiceHint(libraryWords(here))}

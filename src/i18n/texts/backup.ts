@@ -3,6 +3,7 @@ import { plural } from '../plurals';
 
 export const backupText = defineText({
   en: {
+    nothingYet: 'Nothing here yet',
     intro:
       'One file holds your plans, pieces, looks and photos. Keep it somewhere safe, or open it on another phone or in a browser.',
     save: 'Save a backup',
@@ -58,6 +59,7 @@ export const backupText = defineText({
     no: 'no',
   },
   de: {
+    nothingYet: 'Noch nichts hier',
     intro:
       'Eine Datei enthält deine Pläne, Teile, Looks und Fotos. Bewahre sie gut auf oder öffne sie auf einem anderen Handy oder im Browser.',
     save: 'Sicherung speichern',
@@ -113,6 +115,7 @@ export const backupText = defineText({
     no: 'nein',
   },
   fr: {
+    nothingYet: 'Rien ici pour l’instant',
     intro:
       'Un seul fichier contient vos projets, pièces, looks et photos. Gardez-le en lieu sûr, ou ouvrez-le sur un autre téléphone ou dans un navigateur.',
     save: 'Enregistrer une sauvegarde',
@@ -168,6 +171,7 @@ export const backupText = defineText({
     no: 'non',
   },
   it: {
+    nothingYet: 'Qui non c’è ancora nulla',
     intro:
       'Un solo file contiene programmi, capi, look e foto. Tienilo al sicuro, oppure aprilo su un altro telefono o nel browser.',
     save: 'Salva un backup',
