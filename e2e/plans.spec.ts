@@ -126,6 +126,23 @@ test('shortening asks only about dressed days, Cancel changes nothing, and the c
   await expect(slotTile(page, 'Day 3')).toHaveAccessibleName(/Linen shirt/);
 });
 
+test('on a narrow phone Plan for me is in view without scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await createPlan(page, { days: 14 });
+  await expect(button(page, 'Plan for me')).toBeInViewport();
+});
+
+test('the offer to undo does not follow into the next screen', async ({ page }) => {
+  await openSampleTrip(page);
+  await button(page, /^Options for Day 1/).click();
+  await button(sheet(page), /^Delete/).click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await slotTile(page, 'Day 2').click();
+  await expect(page.getByRole('textbox', { name: 'Name this look' })).toBeVisible();
+  // Waiting for it to go would also pass once its time is up.
+  expect(await button(page, 'Undo').count()).toBe(0);
+});
+
 test('a saved look is shared until one day changes it', async ({ page }) => {
   await openSampleTrip(page);
   await slotTile(page, 'Day 4').click();

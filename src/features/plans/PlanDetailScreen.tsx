@@ -46,6 +46,17 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
   const addMoment = (date: string) => setEdited(newSlot('moment', date, currentStamp()));
   const dressed = plan.slots.filter(slot => lookPieces(wardrobe, slot.lookId).length > 0);
 
+  // With room to spare the links stay in view, however long the plan is. Without, Plan for me comes before the days.
+  const pinsLinks = !largeText && height >= 640 && width >= 330;
+  const planForMe = dressed.length < plan.slots.length && (
+    <Button
+      kind="link"
+      icon={WandSparkles}
+      title={text.planForMe}
+      onPress={() => navigation.navigate('PlanForMe', { planId })}
+      style={!pinsLinks && styles.offer}
+    />
+  );
   const header = (
     <>
       <PlanHeader
@@ -55,23 +66,15 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
         pieces={pieces.length}
       />
       <TripCheck plan={plan} wardrobe={wardrobe} weather={weather.byDate} />
+      {!pinsLinks && planForMe}
     </>
   );
   const links = (
     <View style={[box.wrap, styles.links, { paddingHorizontal: side }]}>
       <Button kind="link" icon={Plus} title={text.addMoment} onPress={() => addMoment(plan.startDate)} />
-      {dressed.length < plan.slots.length && (
-        <Button
-          kind="link"
-          icon={WandSparkles}
-          title={text.planForMe}
-          onPress={() => navigation.navigate('PlanForMe', { planId })}
-        />
-      )}
+      {pinsLinks && planForMe}
     </View>
   );
-  // With room to spare the links stay in view, however long the plan is.
-  const pinsLinks = !largeText && height >= 640 && width >= 330;
 
   return (
     <Screen underStatusBar>
@@ -107,7 +110,7 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
         <Button
           icon={Luggage}
           title={text.packingList}
-          detail={`${progress.packed}/${progress.total}`}
+          detail={progress.total > 0 ? `${progress.packed}/${progress.total}` : undefined}
           onPress={() => navigation.navigate('Packing', { planId })}
           style={styles.main}
         />
@@ -139,6 +142,7 @@ export function PlanDetailScreen({ route }: ScreenProps<'PlanDetail'>): ReactEle
 
 const styles = StyleSheet.create({
   links: { justifyContent: 'space-between' },
+  offer: { alignSelf: 'center', marginTop: -12, marginBottom: 4 },
   pinned: { marginBottom: -10 },
   main: { flexGrow: 1, flexShrink: 1 },
 });
