@@ -67,7 +67,7 @@ export const kitsText = defineText({
   },
   fr: {
     title: 'Kits',
-    menuHint: 'Toilette, papiers et les vôtres',
+    menuHint: 'Toilette, papiers et vos propres kits',
     create: 'Nouveau kit',
     createHint: 'À partir des extras de cette liste',
     edit: 'Modifier le kit',
@@ -77,7 +77,7 @@ export const kitsText = defineText({
   },
   it: {
     title: 'Kit',
-    menuHint: 'Beauty case, documenti e i tuoi',
+    menuHint: 'Beauty case, documenti e i tuoi kit',
     create: 'Nuovo kit',
     createHint: 'Parte dagli extra di questa lista',
     edit: 'Modifica kit',
