@@ -27,7 +27,13 @@ export function PhotoImage({ fileName, previewName, style, shadow, onLoad, onMis
   }, [loaded, fileName, previewName]);
 
   const filter = shadow && { filter: `drop-shadow(0 ${shadow.offsetY}px ${shadow.blur}px ${shadow.colour})` };
-  return createElement('img', { ref, alt: '', draggable: false, style: [styles.image, style, filter] });
+  return createElement('img', {
+    ref,
+    alt: '',
+    draggable: false,
+    onError: onMissing,
+    style: [styles.image, style, filter],
+  });
 }
 
 const styles = StyleSheet.create({ image: { flexShrink: 0 } });
