@@ -5,9 +5,15 @@ import { encodeBitmap } from './encodeBitmap.web';
 import { photoFiles } from './photoFiles';
 import type { Images, Picture } from './Picture';
 
-function pictureOf(source: ImageBitmap | VideoFrame): Picture {
-  const [width, height] =
-    'width' in source ? [source.width, source.height] : [source.displayWidth, source.displayHeight];
+function pictureOf(source: ImageBitmap): Picture {
+  const { width, height } = source;
+  function copy(backdrop: string): OffscreenCanvasRenderingContext2D {
+    const context = blankCanvas(width, height);
+    context.fillStyle = backdrop;
+    context.fillRect(0, 0, width, height);
+    context.drawImage(source, 0, 0);
+    return context;
+  }
   return {
     width,
     height,
@@ -17,12 +23,13 @@ function pictureOf(source: ImageBitmap | VideoFrame): Picture {
       return pictureOf(context.canvas.transferToImageBitmap());
     },
     async pixels() {
-      const context = blankCanvas(width, height);
-      context.drawImage(source, 0, 0);
-      const { data } = context.getImageData(0, 0, width, height);
+      const { data } = copy('transparent').getImageData(0, 0, width, height);
       return { data: new Uint8Array(data.buffer), width, height, order: 'RGBA', premultiplied: false };
     },
-    save: async (fileName, format) => photoFiles.write(fileName, await encodeBitmap(source, format)),
+    async save(fileName, format) {
+      const bitmap = copy(format === 'jpeg' ? 'white' : 'transparent').canvas.transferToImageBitmap();
+      await photoFiles.write(fileName, await encodeBitmap({ bitmap, format }));
+    },
     release: () => source.close(),
   };
 }

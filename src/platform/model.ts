@@ -12,7 +12,7 @@ async function modelPath(): Promise<string> {
   return copy;
 }
 
-export async function loadModel(): Promise<GarmentModel> {
+export async function loadModel(_side: number): Promise<GarmentModel> {
   const { InferenceSession, Tensor } = await import('onnxruntime-react-native');
   return garmentModelOf(await InferenceSession.create(await modelPath(), { intraOpNumThreads: 2 }), Tensor);
 }

@@ -1,5 +1,5 @@
 import { findOutline, type Outline } from '../../domain/vision/findOutline';
-import { modelInput } from '../../domain/vision/modelInput';
+import { INPUT_SIDE, modelInput } from '../../domain/vision/modelInput';
 import type { Pixels } from '../../domain/vision/Pixels';
 import { type Guess, readGuess } from '../../domain/vision/readGuess';
 import { GARMENTS } from '../../domain/wardrobe/garments';
@@ -14,7 +14,7 @@ let model: Promise<GarmentModel> | undefined;
 function loadPatiently(): Promise<GarmentModel> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Error('The model is taking too long')), PATIENCE_MS);
-    loadModel()
+    loadModel(INPUT_SIDE)
       .then(loaded => {
         // However late, it serves the photos that follow.
         model = Promise.resolve(loaded);
