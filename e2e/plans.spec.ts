@@ -134,7 +134,9 @@ test('on a narrow phone Plan for me is in view without scrolling', async ({ page
 
 test('the offer to undo does not follow into the next screen', async ({ page }) => {
   await openSampleTrip(page);
-  await button(page, /^Options for Day 1/).click();
+  await button(page, /^Options for /)
+    .first()
+    .click();
   await button(sheet(page), /^Delete/).click();
   await expect(button(page, 'Undo')).toBeVisible();
   await slotTile(page, 'Day 2').click();

@@ -71,6 +71,15 @@ for (const [kind, start, days] of [
   });
 }
 
+test('a long plan’s later days are drawn for the keyboard too, and move nothing', async ({ page }) => {
+  await createPlan(page, { days: 20, places: ['Bergen'] });
+  await expect(strip(page)).toContainText('°');
+  const before = await slotTile(page, 'Day 1').boundingBox();
+  await strip(page).focus();
+  await expect(strip(page).getByText('typical')).not.toHaveCount(0);
+  expect(await slotTile(page, 'Day 1').boundingBox()).toEqual(before);
+});
+
 test('unknown figures are dashes and give no hint', async ({ page, openMeteo }) => {
   await openMeteo.answer(AT.Graz, {
     days: { [inDays(2)]: { high: 21, low: 9, rainChance: null }, [inDays(3)]: { high: null, low: 9, rainChance: 70 } },

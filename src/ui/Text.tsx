@@ -28,6 +28,12 @@ export function scaledSize(size: number): number {
   return size * Math.min(OWN_TEXT_SCALE, maxScale(size));
 }
 
+const LEADING = { serif: 1.16, sans: 1.32 };
+
+/** Of a line of sans text at the user's text size, for holding room before it is drawn. */
+export const lineHeight = (size: number, textScale: number): number =>
+  Math.round(size * Math.min(textScale, maxScale(size)) * LEADING.sans);
+
 const styles = new Map<string, TextStyle>();
 
 function typeStyle(fontFamily: string, fontSize: number, leading: number, color: string): TextStyle {
@@ -59,7 +65,7 @@ export function Text({
   const type = typeStyle(
     FONTS[font ?? (isSerif ? 'serif' : 'regular')],
     fixed ? size : scaledSize(size),
-    isSerif ? 1.16 : 1.32,
+    isSerif ? LEADING.serif : LEADING.sans,
     useColours()[tone],
   );
   return (

@@ -12,7 +12,7 @@ export function WeatherFootnote({ fetchedAt }: { fetchedAt: Instant | null }): R
   const text = useText(weatherText);
   const format = useFormat();
   return (
-    <View style={[box.wrap, styles.apart]}>
+    <View style={[box.wrap, fetchedAt ? styles.apart : styles.atEnd]}>
       {fetchedAt && (
         <Text variant="caption" size={11} tone="muted">
           {text.updated(format.moment(fetchedAt))}
@@ -23,4 +23,8 @@ export function WeatherFootnote({ fetchedAt }: { fetchedAt: Instant | null }): R
   );
 }
 
-const styles = StyleSheet.create({ apart: { justifyContent: 'space-between' }, credit: { marginVertical: -12 } });
+const styles = StyleSheet.create({
+  apart: { justifyContent: 'space-between' },
+  atEnd: { justifyContent: 'flex-end' },
+  credit: { marginVertical: -12 },
+});

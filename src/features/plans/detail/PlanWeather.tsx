@@ -10,7 +10,7 @@ import { weatherText } from '../../../i18n/texts/weather';
 import { useTextScale } from '../../../platform/textScale';
 import { Button } from '../../../ui/Button';
 import { box } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
+import { lineHeight, Text } from '../../../ui/Text';
 import { TARGET } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { WeatherFootnote } from '../WeatherFootnote';
@@ -44,16 +44,14 @@ export const PlanWeather = memo(function PlanWeather({ planId, weather, refresh 
     far && (far === first ? text.notYet : `${format.range(far.date, days.at(-1)?.date ?? far.date)}: ${text.notYet}`),
   ].filter(Boolean);
 
-  const isTypical = far !== undefined;
-  const lineHeight = isTypical ? TARGET - 12 : 22;
+  const oneDayHeight = far ? TARGET - 12 : Math.max(22, lineHeight(14, textScale));
+  const room = weather.days.length > 1 ? stripHeight(textScale, far !== undefined) : oneDayHeight;
 
   return (
     <View style={styles.weather}>
       {isComing && (
         // It holds the weather's room, so that the days beneath stay under the finger.
-        <View
-          style={[box.centre, { minHeight: weather.days.length > 1 ? stripHeight(textScale, isTypical) : lineHeight }]}
-        >
+        <View style={[box.centre, { minHeight: room }]}>
           <Text role="status" variant="small" tone="muted">
             {text.loading}
           </Text>

@@ -12,7 +12,7 @@ import { Line, Svg } from '../../../platform/svg';
 import { useTextScale } from '../../../platform/textScale';
 import { Icon } from '../../../ui/Icon';
 import { box, useLayout } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
+import { lineHeight, Text } from '../../../ui/Text';
 import { ON_TAG } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { weatherIcon } from '../../../ui/weatherIcons';
@@ -80,25 +80,29 @@ function byStop(days: PlanDay[]): [Stop | undefined, PlanDay[]][] {
   return [...new Set(days.map(day => day.stop))].map(stop => [stop, days.filter(day => day.stop === stop)]);
 }
 
-/** The height of a strip of figures before it is drawn: its lines of text, the icon and the gaps. */
-export function stripHeight(textScale: number, isTypical: boolean): number {
-  const line = (size: number) => Math.round(size * Math.min(textScale, 2) * 1.32);
-  return 2 * line(12) + line(14) + 40 + (isTypical ? line(11) + 3 : 0);
+/** The height of a strip of figures before it is drawn: its lines of text, the icon and the gaps. `isMarked` adds the line that says "typical". */
+export function stripHeight(textScale: number, isMarked: boolean): number {
+  const line = (size: number) => lineHeight(size, textScale);
+  return 2 * line(12) + line(14) + 40 + (isMarked ? line(11) + 3 : 0);
 }
 
 export function WeatherStrip({ days, onExpect }: { days: PlanDay[]; onExpect: (date: IsoDate) => void }): ReactElement {
   const text = useText(weatherText);
   const layout = useLayout('wide');
-  const least = 66 * Math.min(useTextScale(), 2);
+  const textScale = useTextScale();
+  const least = 66 * Math.min(textScale, 2);
   const fitting = Math.floor(layout.width / least);
   // When they don't all fit, half a day peeks in to say that the strip scrolls.
   const width =
     days.length <= fitting
       ? layout.width / days.length
       : (layout.width + layout.side) / (Math.floor((layout.width + layout.side) / least - 0.5) + 0.5);
-  // A long plan's other days wait until the strip is scrolled.
-  const [isScrolled, setScrolled] = useState(false);
-  const shown = isScrolled || days.length <= DRAWN_AT_ONCE ? days : days.slice(0, fitting + 2);
+  // A long plan's other days wait until the strip is scrolled or takes the focus.
+  const [isUsed, setUsed] = useState(false);
+  const drawAll = () => startTransition(() => setUsed(true));
+  const shown = isUsed || days.length <= DRAWN_AT_ONCE ? days : days.slice(0, fitting + 2);
+  // Marked days are higher, and may be among those still to come.
+  const hasMarks = days.some(day => day.stop && (day.reach === 'beyond' || day.weather?.feel));
 
   return (
     <ScrollView
@@ -106,10 +110,15 @@ export function WeatherStrip({ days, onExpect }: { days: PlanDay[]; onExpect: (d
       role="group"
       tabIndex={0}
       aria-label={text.weather}
-      onScroll={() => startTransition(() => setScrolled(true))}
+      onScroll={drawAll}
+      onFocus={drawAll}
       showsHorizontalScrollIndicator={false}
       style={{ marginHorizontal: -layout.side }}
-      contentContainerStyle={{ width: width * days.length + 2 * layout.side, paddingHorizontal: layout.side }}
+      contentContainerStyle={{
+        width: width * days.length + 2 * layout.side,
+        minHeight: hasMarks ? stripHeight(textScale, true) : undefined,
+        paddingHorizontal: layout.side,
+      }}
     >
       {byStop(shown).map(([stop, stay]) => (
         <View key={stop?.id ?? ''} style={{ width: width * stay.length }}>
