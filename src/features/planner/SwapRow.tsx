@@ -6,7 +6,7 @@ import { useFormat, useText } from '../../i18n/locale';
 import { lightenText } from '../../i18n/texts/lighten';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { box } from '../../ui/layout';
+import { box, useLayout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useColours } from '../../ui/theme';
 import { Thumbnail } from './Thumbnail';
@@ -22,13 +22,14 @@ export function SwapRow({
 }): ReactElement {
   const text = useText(lightenText);
   const saving = useFormat().weight(swap.out.grams);
+  const size = useLayout().width < 320 ? 62 : 76;
   return (
     <View style={[styles.row, { borderColor: useColours().line }]}>
       <View style={[box.spread, styles.wraps]}>
         <View style={box.row}>
-          <Thumbnail piece={swap.out} size={76} />
+          <Thumbnail piece={swap.out} size={size} />
           <Icon of={ArrowRight} size={18} tone="muted" />
-          <Thumbnail piece={swap.in} size={76} />
+          <Thumbnail piece={swap.in} size={size} />
         </View>
         <View style={styles.action}>
           <Text font="semibold" tone="thread" tabular>

@@ -9,13 +9,15 @@ import { pinned, type Trip } from '../../domain/planner/Trip';
 import { editPlan } from '../../domain/plans/editPlan';
 import { useText } from '../../i18n/locale';
 import { lookNotesText } from '../../i18n/texts/lookNotes';
+import { looksText } from '../../i18n/texts/looks';
 import { plannerText } from '../../i18n/texts/planner';
+import { useTextScale } from '../../platform/textScale';
 import { Chip } from '../../ui/Chips';
 import { Icon } from '../../ui/Icon';
 import { box } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Sheet, useSheetWidth } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
+import { lineHeight, Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/theme';
 import { PieceGrid } from '../shared/PieceGrid';
 import { saveChange } from '../shared/saveChange';
@@ -34,7 +36,9 @@ interface Props {
 function Alternatives({ trip, look, old, onSwap, onClose }: Omit<Props, 'name'> & { old: Piece }): ReactElement {
   const text = useText(plannerText);
   const notes = useText(lookNotesText);
+  const { inPlan } = useText(looksText);
   const width = useSheetWidth();
+  const noteHeight = 2 * lineHeight(12, useTextScale());
   const alternatives = useMemo(
     () => alternativesFor(trip, look.outing, old).map(each => ({ ...each.piece, alternative: each })),
     [trip, look, old],
@@ -65,7 +69,8 @@ function Alternatives({ trip, look, old, onSwap, onClose }: Omit<Props, 'name'> 
       side={GUTTER}
       header={pins}
       empty={<Text tone="muted">{text.noAlternative}</Text>}
-      noteOf={({ alternative: { bend, packed } }) => (bend ? notes.bend[bend] : packed ? text.packed : '')}
+      noteOf={({ alternative: { bend, packed } }) => (bend ? notes.bend[bend] : packed ? inPlan : '')}
+      noteHeight={noteHeight}
       onPress={({ alternative }) => {
         onSwap(alternative.pieces);
         onClose();

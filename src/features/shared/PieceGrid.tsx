@@ -7,7 +7,7 @@ import { PieceTile, type Tiled, type TileProps } from './PieceTile';
 const GAP = 8;
 const HEADER_AND_BAR = 190;
 
-interface Props<T> extends Pick<TileProps<T>, 'onPress' | 'onLongPress'> {
+interface Props<T> extends Pick<TileProps<T>, 'noteHeight' | 'onPress' | 'onLongPress'> {
   pieces: readonly T[];
   /** Names the filter and order of `pieces`. When it changes, the grid goes back to its top. */
   view?: string | null;
@@ -42,6 +42,7 @@ export function PieceGrid<T extends Tiled>({
   side,
   selected,
   noteOf,
+  noteHeight,
   header,
   empty,
   onPress,
@@ -73,6 +74,7 @@ export function PieceGrid<T extends Tiled>({
           size={size}
           selected={selected?.has(piece.id)}
           note={noteOf?.(piece)}
+          noteHeight={noteHeight}
           onPress={onPress}
           onLongPress={onLongPress}
         />

@@ -16,11 +16,21 @@ export interface TileProps<T> {
   /** Undefined where pieces are opened rather than chosen. */
   selected: boolean | undefined;
   note: string | undefined;
+  /** Room for a note of two lines. Rows must be of one height. */
+  noteHeight?: number;
   onPress: (piece: T) => unknown;
   onLongPress?: (piece: T) => unknown;
 }
 
-function Tile<T extends Tiled>({ piece, size, selected, note, onPress, onLongPress }: TileProps<T>): ReactElement {
+function Tile<T extends Tiled>({
+  piece,
+  size,
+  selected,
+  note,
+  noteHeight,
+  onPress,
+  onLongPress,
+}: TileProps<T>): ReactElement {
   const colours = useColours();
   return (
     <Touchable
@@ -44,7 +54,12 @@ function Tile<T extends Tiled>({ piece, size, selected, note, onPress, onLongPre
         {piece.name}
       </Text>
       {note !== undefined && (
-        <Text variant="caption" tone="thread" numberOfLines={1} style={styles.note}>
+        <Text
+          variant="caption"
+          tone="thread"
+          numberOfLines={noteHeight ? 2 : 1}
+          style={noteHeight ? [styles.note, { height: noteHeight }] : styles.note}
+        >
           {note || '\u00a0'}
         </Text>
       )}

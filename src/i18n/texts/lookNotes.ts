@@ -58,7 +58,7 @@ export const lookNotesText = defineText<{ reason: Record<Reason, string>; bend: 
       mismatch: 'Passt nicht ideal',
       weather: 'Nichts für dieses Wetter',
       rainShoes: 'Nichts für Regen',
-      dressCode: 'Neben dem Dresscode',
+      dressCode: 'Passt nicht zum Dresscode',
       noLayer: 'Eine warme Jacke fehlt',
       noShoes: 'In der Garderobe fehlen Schuhe',
     },
