@@ -170,6 +170,20 @@ test('socks for ten days are 10, then 5 with a wash, and 7 by hand survives Rege
   await expect(page.getByText('Remind me to pack')).toHaveCount(0);
 });
 
+test('typing goes on while the list moves by itself', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 700 });
+  await openSampleTrip(page);
+  await openPackingList(page);
+  await addItems(page, 'Charger');
+  await expect(packItem(page, 'Charger')).toBeInViewport();
+  await expect(page.getByRole('textbox', { name: 'Add an item' })).toBeFocused();
+
+  // The first digit adds a line to the scrolled list behind the sheet.
+  await packingMenu(page, 'Bag weight');
+  await page.getByRole('textbox', { name: 'Limit (kg)' }).pressSequentially('23', { delay: 150 });
+  await expect(page.getByRole('textbox', { name: 'Limit (kg)' })).toHaveValue('23');
+});
+
 test('a bag of "2,1" kg with three tees, jeans and a coat worn to travel weighs 3.15 kg', async ({ page }) => {
   await tripWith(page, [['White tee', 'Light jeans', 'Wool coat'], ['Light jeans']]);
   await packingMenu(page, 'Edit items');

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, type Ref, useCallback, useEffect, useImperativeHandle, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import type { PackItem } from '../../domain/model';
 import { toggleItem } from '../../domain/packing/editList';
 import type { BuiltInKit } from '../../domain/packing/kits';
@@ -105,7 +105,8 @@ export function PackingList({ planId, rows, editing, header, onEdit, onOpenKit, 
       onScrollToIndexFailed={approach}
       renderItem={renderRow}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // Not `keyboardDismissMode`: on the web that blurs the field being typed in whenever the list moves by itself.
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ paddingHorizontal: side, paddingBottom: UNDO_BAR_ROOM }}
       ListHeaderComponent={header}
     />
