@@ -19,6 +19,7 @@ async function save(page, count = 1) {
   page.on('download', download => downloads.push(download));
   await button(page, 'Save to photos').click();
   await expect.poll(() => downloads.length).toBe(count);
+  await expect(button(page, 'Save to photos')).toBeFocused();
   return Promise.all(
     downloads.map(async each => ({ name: each.suggestedFilename(), image: await readFile(await each.path()) })),
   );

@@ -45,6 +45,12 @@ body {
   }
 }
 
+/* A heading takes the focus so that Tab starts from it, and is no control. */
+:is(h1, h2):focus-visible {
+  outline: none;
+  box-shadow: none;
+}
+
 .dims-when-pressed:active:not([aria-disabled='true']) {
   opacity: 0.6;
 }

@@ -15,6 +15,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   /** Quieter text after the title, such as a count. */
   detail?: string;
   small?: boolean;
+  /** Ignores presses, but is not disabled: that would drop the keyboard's focus. */
   busy?: boolean;
 }
 
@@ -33,7 +34,7 @@ export function Button({
   detail,
   small,
   busy,
-  disabled,
+  onPress,
   style,
   ...rest
 }: Props): ReactElement {
@@ -49,7 +50,7 @@ export function Button({
   }[kind];
   const variant = small || isBare ? 'small' : 'body';
   return (
-    <Touchable style={[styles.target, style]} disabled={disabled || busy} aria-busy={busy} {...rest}>
+    <Touchable style={[styles.target, style]} aria-busy={busy} onPress={() => !busy && onPress()} {...rest}>
       <View style={[styles.content, !isBare && (small ? styles.small : styles.large), ground]}>
         {busy ? (
           <ActivityIndicator aria-hidden size="small" color={colours[tone]} />

@@ -50,7 +50,7 @@ export function Checkout({ till, offers }: NonNullable<Shop>): ReactElement {
         title={till.name === 'test' ? text.testPurchase : text.purchase}
         icon={till.name === 'test' ? FlaskConical : undefined}
         busy={busy === 'buying'}
-        disabled={busy !== null}
+        disabled={busy === 'restoring'}
         onPress={() => run('buying', buyPremium(till, chosen.productId))}
         style={SPACED}
       />
@@ -63,7 +63,7 @@ export function Checkout({ till, offers }: NonNullable<Shop>): ReactElement {
         kind="link"
         title={text.restore}
         busy={busy === 'restoring'}
-        disabled={busy !== null}
+        disabled={busy === 'buying'}
         onPress={() => run('restoring', restorePremium(till))}
       />
     </View>
