@@ -71,6 +71,25 @@ test('a screen that fails shows a way back, as does an address that leads nowher
   await expect(page.getByText('No plans yet')).toBeVisible();
 });
 
+test('a tab keeps its filter and scroll position while another is in front', async ({ page }) => {
+  const tab = name => page.getByRole('tab', { name });
+  const lastPiece = page.getByRole('button', { name: /Sample$/ }).last();
+  await page.setViewportSize({ width: 390, height: 480 });
+  await page.goto('/');
+  await button(page, 'Try a sample trip').click();
+  await button(page, 'Back').click();
+  await tab('Wardrobe').click();
+  await page.getByRole('radio', { name: 'Tops' }).click();
+  await lastPiece.scrollIntoViewIfNeeded();
+  const place = await lastPiece.boundingBox();
+
+  await tab('Plans').click();
+  await expect(page).toHaveURL(/\/$/);
+  await tab('Wardrobe').click();
+  await expect(page.getByRole('radio', { name: 'Tops' })).toBeChecked();
+  expect(await lastPiece.boundingBox()).toEqual(place);
+});
+
 test('the browser’s Back and Forward stay inside the app', async ({ page }) => {
   const selected = page.getByRole('tab', { selected: true });
   await page.goto('/');

@@ -119,6 +119,11 @@ test('pieces are found, sorted, and edited or deleted together', async ({ page }
   await button(page, 'Select all').click();
   await button(page, 'Delete').click();
   await expect(sheet(page)).toContainText('Delete 3 pieces?');
+  // Back leaves the tab and its question, and the choice is still there on return.
+  await page.goBack();
+  await expect(sheet(page)).toHaveCount(0);
+  await page.goForward();
+  await button(page, 'Delete').click();
   await button(sheet(page), 'Delete').click();
   await button(page, 'Show everything').click();
   await expect(tiles).toHaveText(['Green jeans']);

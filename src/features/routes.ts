@@ -1,10 +1,11 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type Tab = 'plans' | 'wardrobe' | 'settings';
 
 /** Parameters are plain text, because on the web they live in the address. */
 export type Routes = {
-  Home: { tab?: Tab } | undefined;
+  Home: NavigatorScreenParams<Record<Tab, undefined>> | undefined;
   PlanEditor: { planId?: string; copyOf?: string } | undefined;
   PlanDetail: { planId: string };
   Arrange: { planId: string };

@@ -19,7 +19,7 @@ import { navigationRef } from './navigationRef';
 import { startUp } from './startUp';
 
 const HOME = [{ name: 'Home' }];
-const BACKUP = [{ name: 'Home', params: { tab: 'settings' } }, { name: 'Backup' }];
+const BACKUP = [{ name: 'Home', params: { screen: 'settings' } }, { name: 'Backup' }];
 
 /** Nothing happens to a damaged database until its owner has chosen a way on. */
 export function DamagedScreen(): ReactElement | null {

@@ -1,57 +1,51 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { memo, type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createNavigatorFactory, TabRouter, useNavigationBuilder } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { PlansScreen } from '../features/plans/PlansScreen';
-import type { ScreenProps, Tab } from '../features/routes';
-import { HAS_ADDRESS_BAR, onSystemBack } from '../platform/systemBack';
+import type { Tab } from '../features/routes';
+import { Layer } from '../platform/Layer';
+import { withdrawQuestion } from '../ui/confirm';
 import { box } from '../ui/layout';
-import { CrashBoundary } from './CrashBoundary';
-import { Paced } from './Paced';
+import { framed } from './ScreenFrame';
 import { TABS } from './screens';
 import { TabBar } from './TabBar';
 
-const TabContent = memo(function TabContent({ tab }: { tab: Tab }) {
-  const Content = tab === 'plans' ? PlansScreen : TABS[tab];
-  return (
-    <CrashBoundary>
-      <Content />
-    </CrashBoundary>
-  );
-});
-
-/** The three tabs. A visited one stays mounted, with its filter and scroll position; in a browser, until Plans returns. */
-export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactElement {
-  const current = route.params?.tab ?? 'plans';
-  const [visited, setVisited] = useState([current]);
+/** A tab is mounted when first visited, and then keeps its filter and scroll position. Back leads to the first tab. */
+function TabNavigator({ children }: { children: ReactNode }): ReactElement {
+  const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, {
+    children,
+    screenLayout: framed,
+  });
+  const current = state.routes[state.index]!.name as Tab;
+  const [visited, setVisited] = useState<string[]>([current]);
   if (!visited.includes(current)) setVisited([...visited, current]);
+  // The browser's Back can change the tab under a question.
+  useEffect(() => withdrawQuestion, [current]);
 
-  useFocusEffect(
-    useCallback(
-      () => (current === 'plans' ? undefined : onSystemBack(() => navigation.setParams({ tab: 'plans' }))),
-      [current, navigation],
-    ),
-  );
-
-  function open(tab: Tab) {
-    if (tab === current) return;
-    // In a browser the other tabs lie on top of Plans, so that Back leads there, as on Android, and not out of the app.
-    if (HAS_ADDRESS_BAR && current === 'plans') navigation.push('Home', { tab });
-    else if (tab === 'plans' && navigation.canGoBack()) navigation.goBack();
-    else navigation.setParams({ tab });
-  }
-
-  return (
+  return render(
     <View style={box.fill}>
-      {visited.map(tab => (
-        <View key={tab} aria-hidden={tab !== current} style={tab === current ? box.fill : styles.hidden}>
-          <Paced isCovered={tab !== current}>
-            <TabContent tab={tab} />
-          </Paced>
-        </View>
-      ))}
-      <TabBar current={current} onChange={open} />
-    </View>
+      <View style={box.fill}>
+        {state.routes
+          .filter(({ name }) => visited.includes(name))
+          .map(({ key, name }) => (
+            <Layer key={key} isShown={name === current}>
+              {descriptors[key]!.render()}
+            </Layer>
+          ))}
+      </View>
+      <TabBar current={current} onChange={tab => navigation.navigate(tab)} />
+    </View>,
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+const Tabs = createNavigatorFactory(TabNavigator)();
+
+export function HomeScreen(): ReactElement {
+  return (
+    <Tabs.Navigator>
+      <Tabs.Screen name="plans" component={PlansScreen} />
+      <Tabs.Screen name="wardrobe" component={TABS.wardrobe} />
+      <Tabs.Screen name="settings" component={TABS.settings} />
+    </Tabs.Navigator>
+  );
+}

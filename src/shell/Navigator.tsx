@@ -1,16 +1,15 @@
-import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
-import { type ComponentType, type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type ComponentType, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useSettings } from '../data/settings';
 import type { Routes } from '../features/routes';
 import { applyLocale } from '../i18n/locale';
 import { createStack } from '../platform/createStack';
 import { useColours } from '../ui/theme';
-import { CrashBoundary } from './CrashBoundary';
 import { HomeScreen } from './HomeScreen';
 import { lastPlace, rememberPlace } from './lastPlace';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
-import { Paced } from './Paced';
+import { framed } from './ScreenFrame';
 import { SCREENS } from './screens';
 import { startBackgroundWork } from './startBackgroundWork';
 import { UndoBar } from './UndoBar';
@@ -20,15 +19,6 @@ const Stack = createStack<Routes>();
 // Pushed rather than presented as modals, so that sheets, toasts and pickers can show above them on iOS.
 const RISING: readonly string[] = ['PlanEditor', 'LookBuilder', 'PieceEditor', 'ShareCard', 'PlanForMe', 'Paywall'];
 
-function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Paced isCovered={!useIsFocused()}>
-      <CrashBoundary>{children}</CrashBoundary>
-    </Paced>
-  );
-}
-
-const framed = ({ children }: { children: ReactNode }) => <ScreenFrame>{children}</ScreenFrame>;
 const PAGE_TITLE = { formatter: () => 'Trip Outfit Planner' };
 
 export function Navigator(): ReactElement {

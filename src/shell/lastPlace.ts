@@ -1,4 +1,4 @@
-import type { InitialState, NavigationState } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, type InitialState, type NavigationState } from '@react-navigation/native';
 import { readDocument, writeDocument } from '../data/documents';
 import { HAS_ADDRESS_BAR } from '../platform/systemBack';
 
@@ -12,7 +12,12 @@ const KEPT_MS = 30 * 60_000;
 /** Android may end the app while the camera is open; the user then comes back to the screen they left. */
 export function rememberPlace(state: NavigationState | undefined): void {
   if (HAS_ADDRESS_BAR || !state) return;
-  const routes = state.routes.filter(({ name }) => name !== 'Paywall').map(({ name, params }) => ({ name, params }));
+  const routes = state.routes
+    .filter(({ name }) => name !== 'Paywall')
+    .map(route => ({
+      name: route.name,
+      params: route.name === 'Home' ? { screen: getFocusedRouteNameFromRoute(route) } : route.params,
+    }));
   void writeDocument('draft', 'place', { routes, at: Date.now() } satisfies LastPlace);
 }
 

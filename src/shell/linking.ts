@@ -9,7 +9,7 @@ export const linking: LinkingOptions<Routes> = {
   config: {
     initialRouteName: 'Home',
     screens: {
-      Home: { path: ':tab?', parse: { tab: tab => (tab === 'wardrobe' || tab === 'settings' ? tab : 'plans') } },
+      Home: { screens: { plans: '', wardrobe: 'wardrobe', settings: 'settings' } },
       PlanEditor: 'plans/edit',
       PlanDetail: 'plans/:planId',
       Arrange: 'plans/:planId/arrange',
@@ -40,7 +40,7 @@ export const linking: LinkingOptions<Routes> = {
         ? 'settings'
         : undefined;
     const plan = planId && top.name !== 'PlanDetail' ? [{ name: 'PlanDetail', params: { planId } }] : [];
-    return { routes: [{ name: 'Home', params: tab && { tab } }, ...plan, top] };
+    return { routes: [{ name: 'Home', state: tab && { routes: [{ name: tab }] } }, ...plan, top] };
   },
 };
 
@@ -49,7 +49,5 @@ export async function preloadScreensAt(path: string): Promise<void> {
   const lazy: Record<string, { preload: () => Promise<void> }> = { ...SCREENS, ...TABS };
   const routes = linking.getStateFromPath?.(path, linking.config)?.routes ?? [];
   // A screen that fails here is loaded again, and reported, when it is shown.
-  await Promise.allSettled(
-    routes.flatMap(({ name, params }) => lazy[(params as Routes['Home'])?.tab ?? name]?.preload() ?? []),
-  );
+  await Promise.allSettled(routes.flatMap(({ name, state }) => lazy[state?.routes[0]?.name ?? name]?.preload() ?? []));
 }

@@ -16,6 +16,31 @@ test('every screen loads with only what a phone has', async () => {
   expect(loads.flatMap(load => load.reason ?? [])).toEqual([]);
 });
 
+const selectedTab = name => app().screen.findByRole('tab', { name, selected: true });
+
+test('an app that was ended comes back on its tab, and Android’s Back closes the search and then leads to Plans', async () => {
+  await launchWith(dressedTrip());
+  await tap('Wardrobe', 'tab');
+  await find('button', 'Search');
+  await eventually(() =>
+    expect(require('../../src/shell/lastPlace').lastPlace().routes[0].params).toEqual({ screen: 'wardrobe' }),
+  );
+  await app().act(() => require('../../src/data/library').whenWritten());
+  await launch();
+  await selectedTab('Wardrobe');
+
+  const { DeviceEventEmitter, Platform } = require('react-native');
+  if (Platform.OS !== 'android') return;
+  const pressBack = () => app().act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await tap('Search');
+  await find('button', 'Close search');
+  await pressBack();
+  await find('button', 'Search');
+  await selectedTab('Wardrobe');
+  await pressBack();
+  await selectedTab('Plans');
+});
+
 test('the planner dresses the sample trip', async () => {
   await launch();
   await tap('Try a sample trip');

@@ -21,7 +21,7 @@ export function useDeletePlan(): (plan: Plan, onDelete?: () => void) => Promise<
     )
       return;
     onDelete?.();
-    navigation.dispatch(StackActions.popTo('Home', { tab: 'plans' }));
+    navigation.dispatch(StackActions.popTo('Home', { screen: 'plans' }));
     await saveChange(deletePlan(plan.id), { undo: text.planDeleted });
   };
 }

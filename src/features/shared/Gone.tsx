@@ -15,7 +15,7 @@ export function Gone(): ReactElement {
       <EmptyState level={1} title={common.gone} hint={common.goneHint}>
         <Button
           title={common.toPlans}
-          onPress={() => navigation.dispatch(StackActions.popTo('Home', { tab: 'plans' }))}
+          onPress={() => navigation.dispatch(StackActions.popTo('Home', { screen: 'plans' }))}
         />
       </EmptyState>
     </Screen>

@@ -1,11 +1,10 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useImport } from '../../../data/importPhotos';
 import { currentText } from '../../../i18n/locale';
 import { wardrobeText } from '../../../i18n/texts/wardrobe';
 import { onSystemBack } from '../../../platform/systemBack';
 import { showToast } from '../../../platform/toast';
-import type { ScreenProps } from '../../routes';
 import { addPhotos } from '../addPhotos';
 import { DropZone } from '../DropZone';
 
@@ -24,8 +23,7 @@ useImport.subscribe(({ running, added }, before) => {
 
 /** Whatever depends on the tab being in front. It is apart so that changing tabs does not draw the grid again. */
 export function WhileShowing({ onBack }: { onBack: (() => void) | null }): ReactElement | null {
-  const { params } = useRoute<ScreenProps<'Home'>['route']>();
-  const isShowing = useIsFocused() && params?.tab === 'wardrobe';
+  const isShowing = useIsFocused();
   useEffect(() => (isShowing && onBack ? onSystemBack(onBack) : undefined), [isShowing, onBack]);
   useEffect(() => (isShowing ? countAsInView() : undefined), [isShowing]);
   return isShowing ? <DropZone onPhotos={addPhotos} /> : null;

@@ -1,0 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { CrashBoundary } from './CrashBoundary';
+import { Paced } from './Paced';
+
+function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Paced isCovered={!useIsFocused()}>
+      <CrashBoundary>{children}</CrashBoundary>
+    </Paced>
+  );
+}
+
+/** A navigator's `screenLayout`, which is called as a function and so can't use hooks itself. */
+export const framed = ({ children }: { children: ReactNode }): ReactElement => <ScreenFrame>{children}</ScreenFrame>;
