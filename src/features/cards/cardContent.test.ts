@@ -49,6 +49,17 @@ test('hidden dates and destination are gone from every line', () => {
   );
 });
 
+test('a card of one day does not repeat its date beside a named look', () => {
+  expect(card([], { isWholePlan: false })).toMatchObject({
+    subtitle: '10 June 2027 · Lisbon, Portugal',
+    looks: [{ heading: 'Fado night', detail: '' }, expect.anything()],
+  });
+  expect(card([], {}, { endDate: '2027-06-10', stops: [] }).looks[0]).toMatchObject({
+    heading: 'Fado night',
+    detail: '',
+  });
+});
+
 test('a forecast is unmarked and credited', () => {
   const content = card([
     day('forecast', 24, 15),

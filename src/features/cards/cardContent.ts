@@ -87,11 +87,11 @@ function lookContent(
   const date = showsDates && (spansMonths ? format.date(slot.date, 'short') : format.day(slot.date));
   const city = showsDestination && isWholePlan && plan.stops.length > 1 && stopOn(plan, slot.date)?.name;
   const time = showsDates && slot.time !== null && format.time(slot.time);
-  const [heading, ...details] = [
-    name,
-    slot.label,
-    date || (slot.kind === 'day' && slot.label === null && slotName),
-  ].filter(Boolean);
+  const names = [name, slot.label].filter(Boolean);
+  const when = date || (slot.kind === 'day' && slot.label === null && slotName);
+  // A card of one day has its date under the title.
+  const isOneDay = !isWholePlan || plan.startDate === plan.endDate;
+  const [heading, ...details] = date && isOneDay && names.length > 0 ? names : [...names, when];
   return {
     key: `${slot.id}/${part?.[0]}`,
     pieces,
