@@ -5,14 +5,13 @@ import { photoFiles } from '../platform/photoFiles';
 import { listDocuments, writeDocument } from './documents';
 import { stopImport } from './importPhotos';
 import { commit } from './library';
+import { withoutSweeping } from './photos/sweepPhotos';
 import { queryClient } from './queryClient';
 import { forgetSetAside } from './renewDatabase';
 import { offerUndo } from './undoOffer';
 
-/** Rows first, then files, so that no piece is ever left without its photo. Premium and the settings stay. */
-export async function deleteAllData(): Promise<void> {
-  await stopImport();
-  offerUndo(null);
+/** Rows first, then files, so that no piece is ever left without its photo. */
+async function deleteRowsAndFiles(): Promise<void> {
   const outcome = await commit(library => changeBetween(library, EMPTY_LIBRARY));
   if (!outcome.ok) throw outcome.error;
   for (const scope of ['draft', 'weather'] as const) {
@@ -23,4 +22,11 @@ export async function deleteAllData(): Promise<void> {
   await forgetSetAside();
   await forgetCaptures();
   await archiveFiles.forget();
+}
+
+/** Premium and the settings stay. */
+export async function deleteAllData(): Promise<void> {
+  await stopImport();
+  offerUndo(null);
+  await withoutSweeping(deleteRowsAndFiles);
 }

@@ -2,7 +2,7 @@ import { useDamage } from './database/damage';
 import { database } from './database/database';
 import { readDocument, writeDocument } from './documents';
 import { keepPresentPhotos } from './photos/keptPhotos';
-import { hasUnusedPhotos, keepSweepingPhotos } from './photos/sweepPhotos';
+import { hasUnusedPhotos, keepSweepingPhotos, withoutSweeping } from './photos/sweepPhotos';
 
 const KEY = 'knows-its-photos';
 
@@ -17,7 +17,7 @@ export async function checkFiles(): Promise<void> {
   }
   // Photos that are older than the database belong to one that has gone missing, and may yet come back.
   if (readDocument('settings', KEY)) return;
-  if (await hasUnusedPhotos()) await keepPresentPhotos();
+  await withoutSweeping(async () => (await hasUnusedPhotos()) && keepPresentPhotos());
   await writeDocument('settings', KEY, true);
 }
 

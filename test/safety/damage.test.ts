@@ -1,19 +1,25 @@
 import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { useDamage } from '../../src/data/database/damage';
 import { database } from '../../src/data/database/database';
+import { deleteAllData } from '../../src/data/deleteAllData';
 import { readDocument, writeDocument } from '../../src/data/documents';
 import { commit, currentLibrary } from '../../src/data/library';
 import { sweepPhotos } from '../../src/data/photos/sweepPhotos';
 import { readableLibrary } from '../../src/data/readableLibrary';
 import { renewDatabase } from '../../src/data/renewDatabase';
 import { checkFiles } from '../../src/data/watchOverFiles';
+import { photoFiles } from '../../src/platform/photoFiles';
 import { aPiece } from '../data/build';
 import { setAsideFiles } from '../data/setAsideFiles';
 import { sqliteControl } from '../data/sqlite';
 import { databasePath, furnishedDevice, quit, restart } from './device';
 import { filesAmiss } from './randomUser';
+
+vi.mock('../../src/platform/archiveFiles', () => ({ archiveFiles: { forget: async () => {} } }));
+vi.mock('../../src/platform/capturedFiles', () => ({ forgetCaptures: async () => {} }));
 
 const PAGE = 4096;
 const isDamaged = () => Boolean(useDamage.getState().error);
@@ -131,6 +137,21 @@ test.each([
   await start();
   expect([currentLibrary(), await filesAmiss(library), isDamaged()]).toEqual([library, [], false]);
   expect(await restart()).toEqual(library);
+});
+
+test('a first check that falls in the middle of "Delete all data" leaves no list of photos behind', async () => {
+  await furnishedDevice();
+  const { remove } = photoFiles;
+  let checking;
+  vi.spyOn(photoFiles, 'remove').mockImplementationOnce(async name => {
+    checking = checkFiles();
+    // A check that waits its turn can't finish here.
+    await Promise.race([checking, sleep(200)]);
+    await remove(name);
+  });
+  await deleteAllData();
+  await checking;
+  expect(await photoFiles.list()).toEqual([]);
 });
 
 test.each(['database is locked', 'disk I/O error', 'database or disk is full', 'unable to open database file'])(

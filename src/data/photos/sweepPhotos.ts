@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Library } from '../../domain/model';
 import { photoNameOf } from '../../domain/vision/photoFileNames';
 import { photoFiles } from '../../platform/photoFiles';
@@ -9,6 +10,7 @@ import { useUndoOffer } from '../undoOffer';
 import { KEPT_LIST, keptPhotos } from './keptPhotos';
 
 const held = new Set<string>();
+const inTurn = pLimit(1);
 let pauses = 0;
 
 /** Keeps a new photo until a piece or a draft has named it, or else until the app next starts. */
@@ -16,11 +18,14 @@ export function holdPhoto(name: string): void {
   held.add(name);
 }
 
-/** Nothing is swept while `work` runs, as when a restore writes files ahead of their rows. */
+/**
+ * For work on the whole folder, as when a restore writes files ahead of their rows. It runs one job at a time, so that
+ * none sees another half done, and nothing is swept meanwhile.
+ */
 export async function withoutSweeping<T>(work: () => Promise<T>): Promise<T> {
   pauses++;
   try {
-    return await work();
+    return await inTurn(work);
   } finally {
     pauses--;
   }
