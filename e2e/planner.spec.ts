@@ -55,7 +55,16 @@ test('a proposal is shaped, accepted and undone', async ({ page }) => {
   await button(sheet(page), bottom).click();
   await button(sheet(page), /Already in plan|Repeats an outfit/).click();
   await expect(page.getByRole('checkbox', { name: 'Keep the look for Day 2' })).toBeChecked();
-  expect(await worn(page, 'Day 2')).not.toContain(bottom);
+  const swapped = await worn(page, 'Day 2');
+  expect(swapped).not.toContain(bottom);
+
+  // Locked and swapped looks are not lost without a question.
+  await button(page, 'Close').click();
+  await button(sheet(page), 'Keep editing').click();
+  await page.goBack();
+  await planForMe(page);
+  expect(await allWorn(page, 2)).toEqual([before[0], swapped]);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
 
   const [top] = before[0];
   await button(page, 'Leave at home').click();
@@ -71,6 +80,8 @@ test('a proposal is shaped, accepted and undone', async ({ page }) => {
   expect(await allWorn(page, 4)).toEqual(proposed);
   await button(page, 'Undo').click();
   await expect(button(page, /^Day \d: Add look/)).toHaveCount(4);
+  await planForMe(page);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
 });
 
 test('a small wardrobe hears what bends and what is missing, and is offered wash days', async ({ page }) => {

@@ -53,12 +53,14 @@ function PlanForMe({ plan }: { plan: Plan }): ReactElement {
       if (!shown) return false;
       setAccepting(true);
       const saved = await saveChange(acceptLooks(plan.id, shown.looks), { undo: text.accepted });
-      if (saved) navigation.goBack();
-      else setAccepting(false);
+      if (saved) {
+        state.finish();
+        navigation.goBack();
+      } else setAccepting(false);
       return saved;
     });
 
-  const bar = <NavBar title={title} leave="close" measure="wide" onLeave={() => navigation.goBack()} />;
+  const bar = <NavBar title={title} leave="close" measure="wide" onLeave={state.close} />;
   const isDressed = !accepting && trip.outings.every(outing => outing.pieces.length > 0);
   if (isDressed || trip.wardrobe.pieces.size === 0) {
     return (

@@ -1,4 +1,5 @@
 import { startTransition, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { piecesById } from '../../domain/looks/lookPieces';
 import type { Piece } from '../../domain/model';
 import type { Looks } from '../../domain/planner/acceptLooks';
 import { describeLooks, type Proposal } from '../../domain/planner/describeLooks';
@@ -7,6 +8,7 @@ import { shunning } from '../../domain/planner/suggestLook';
 import type { Variety } from '../../domain/planner/toProblem';
 import type { Trip } from '../../domain/planner/Trip';
 import { runInSlices } from '../shared/runInSlices';
+import { type Draft, useDraft } from '../shared/useDraft';
 
 /** A first answer is shown only if the final one takes longer than this, so that quick devices draw the looks once. */
 const PATIENCE_MS = 45;
@@ -22,7 +24,14 @@ interface Answered {
   isFinal: boolean;
 }
 
-export interface ProposalState {
+/** Piece ids by slot id. Locked looks are made or chosen by hand, so they outlive the screen as a draft. */
+type Locks = Partial<Record<string, string[]>>;
+const UNTOUCHED: { locks: Locks } = { locks: {} };
+
+const without = (locks: Locks, slotIds: string[]): Locks =>
+  Object.fromEntries(Object.entries(locks).filter(([slotId]) => !slotIds.includes(slotId)));
+
+export interface ProposalState extends Pick<Draft<object>, 'finish' | 'close'> {
   /** Null until the first answer. */
   shown: (Answered & { proposal: Proposal }) | null;
   working: boolean;
@@ -39,17 +48,25 @@ export interface ProposalState {
 export function useProposal(trip: Trip, paused: boolean): ProposalState {
   const [asked, setAsked] = useState<Asked>({ variety: 'balanced', seed: 0, shunned: new Map() });
   const [answered, setAnswered] = useState<Answered | null>(null);
-  const [locked, setLocked] = useState<ReadonlySet<string>>(new Set());
+  const {
+    value: { locks },
+    update,
+    finish,
+    close,
+  } = useDraft(`proposal/${trip.plan.id}`, UNTOUCHED);
+  const locked = useMemo(() => new Set(Object.keys(locks)), [locks]);
   const [failure, setFailure] = useState<Error | null>(null);
   const isSearching = useRef(false);
   const working = !paused && !(answered?.isFinal && answered.trip === trip && answered.asked === asked);
 
-  // A lock gives way when one of its pieces is left at home.
+  // A lock gives way when one of its pieces is deleted or left at home, or its slot has been dressed since.
   const keptLooks = useEffectEvent((): { kept: Looks; lost: string[] } => {
-    const canKeep = (pieces: readonly Piece[]) => pieces.every(piece => trip.choices.includes(piece));
-    const kept = new Map(
-      [...(answered?.looks ?? [])].filter(([slotId, pieces]) => locked.has(slotId) && canKeep(pieces)),
-    );
+    const choices = new Map(trip.choices.map(piece => [piece.id, piece]));
+    const kept = new Map<string, Piece[]>();
+    for (const { slot, pieces } of trip.outings) {
+      const ids = locks[slot.id];
+      if (pieces.length === 0 && ids?.every(id => choices.has(id))) kept.set(slot.id, piecesById(choices, ids));
+    }
     return { kept, lost: [...locked].filter(slotId => !kept.has(slotId)) };
   });
 
@@ -62,7 +79,7 @@ export function useProposal(trip: Trip, paused: boolean): ProposalState {
     const show = (looks: Looks, isFinal: boolean) =>
       startTransition(() => {
         setAnswered({ trip, asked, looks, isFinal });
-        if (lost.length > 0) setLocked(ids => new Set([...ids].filter(slotId => !lost.includes(slotId))));
+        if (lost.length > 0) update(draft => ({ locks: without(draft.locks, lost) }));
       });
     const due = Date.now() + PATIENCE_MS;
     let first: Looks | null = null;
@@ -76,24 +93,35 @@ export function useProposal(trip: Trip, paused: boolean): ProposalState {
       isSearching.current = false;
       control.abort();
     };
-  }, [trip, asked, working]);
+  }, [trip, asked, working, update]);
 
   const shown = useMemo(
     () => answered && { ...answered, proposal: describeLooks(answered.trip, answered.looks) },
     [answered],
   );
 
-  const setLock = useCallback((slotId: string, isLocked: boolean) => {
-    setLocked(ids => new Set(isLocked ? [...ids, slotId] : [...ids].filter(id => id !== slotId)));
-    // The search under way knows nothing of this lock.
-    if (isSearching.current) setAsked(before => ({ ...before }));
-  }, []);
+  const lockAs = useCallback(
+    (slotId: string, pieces: readonly Piece[] | undefined) => {
+      update(draft => ({
+        locks: pieces ? { ...draft.locks, [slotId]: pieces.map(piece => piece.id) } : without(draft.locks, [slotId]),
+      }));
+      // The search under way knows nothing of this lock.
+      if (isSearching.current) setAsked(before => ({ ...before }));
+    },
+    [update],
+  );
+  const setLock = useCallback(
+    (slotId: string, isLocked: boolean) => lockAs(slotId, isLocked ? answered?.looks.get(slotId) : undefined),
+    [answered, lockAs],
+  );
   if (failure) throw failure;
 
   return {
     shown,
     working,
     locked,
+    finish,
+    close,
     variety: asked.variety,
     setVariety: variety => setAsked(variety === asked.variety ? asked : { ...asked, variety }),
     tryAnother() {
@@ -107,7 +135,7 @@ export function useProposal(trip: Trip, paused: boolean): ProposalState {
     setLock,
     replace(slotId, pieces) {
       setAnswered(answered && { ...answered, looks: new Map(answered.looks).set(slotId, pieces) });
-      setLock(slotId, true);
+      lockAs(slotId, pieces);
     },
   };
 }
