@@ -189,6 +189,28 @@ test('a deleted plan can be brought back, and samples go in one step', async ({ 
   await expect(page.getByText('Photograph your first piece')).toBeVisible();
 });
 
+test('a sample trip with the user’s own note is not removed unasked, and with a new title it is theirs', async ({
+  page,
+}) => {
+  async function edit(label, text) {
+    await planMenu(page, 'Edit plan');
+    await page.getByRole('textbox', { name: label }).fill(text);
+    await button(page, 'Save').click();
+    await button(page, 'Back').click();
+    await button(page, 'Remove samples').click();
+  }
+  await openSampleTrip(page);
+  await edit('Note', 'Rings!');
+  await expect(sheet(page)).toContainText('Remove “Lisbon & Porto” too?');
+  await button(sheet(page), 'Cancel').click();
+
+  await button(page, /Lisbon & Porto/).click();
+  await edit('Title', 'Our honeymoon');
+  await expect(page.getByText('Samples removed')).toBeVisible();
+  await button(page, /Our honeymoon/).click();
+  await expect(slotTile(page, 'Day 1')).not.toHaveAccessibleName(/Add look/);
+});
+
 test('a plan is active until midnight of its last day, and then folds away', async ({ page }) => {
   await createPlan(page, { start: inDays(0), days: 1 });
   await page.clock.install({ time: `${inDays(0)}T21:30:00Z` });

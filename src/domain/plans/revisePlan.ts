@@ -1,6 +1,7 @@
 import { addDays, daysBetween, eachDay, type IsoDate } from '../dates';
 import type { Plan, Slot, Stamp } from '../model';
 import { untickShort } from '../packing/untickShort';
+import { staysSample } from '../samples/ownWork';
 import { cleanForm, newSlot, type PlanForm } from './createPlan';
 import { sortSlots } from './slots';
 
@@ -45,11 +46,13 @@ export function revisePlan(plan: Plan, form: PlanForm, stamp: Stamp): Revision {
     slots.push(newSlot('moment', form.startDate, stamp));
   }
 
+  const cleaned = cleanForm(form);
   return {
     lost: plan.slots.filter(slot => !fits(slot.date) && !isUntouched(slot)),
     plan: untickShort(plan, {
       ...plan,
-      ...cleanForm(form),
+      ...cleaned,
+      isSample: staysSample(plan, cleaned),
       slots: sortSlots(slots),
       expectations: plan.expectations
         .filter(({ date }) => fits(date))

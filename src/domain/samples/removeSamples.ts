@@ -8,11 +8,12 @@ const looksWornIn = (plans: Plan[]) => new Set(plans.flatMap(plan => plan.slots.
 /**
  * Removes the sample trip, its looks and the drawn wardrobe. Looks stay if the user named them, wears them in a plan of
  * their own or put their own clothes in them. Sample pieces stay while they have a photo or something that stays needs them.
+ * A sample trip that `spares` picks counts as the user's own.
  */
-export function removeSamples(library: Records): Change {
+export function removeSamplesBut(library: Records, spares: (trip: Plan) => boolean): Change {
   const plans = [...library.plans.values()];
-  const ownPlans = plans.filter(plan => !plan.isSample);
-  const samplePlans = plans.filter(plan => plan.isSample);
+  const samplePlans = plans.filter(plan => plan.isSample && !spares(plan));
+  const ownPlans = plans.filter(plan => !samplePlans.includes(plan));
   const samplePieces = [...library.pieces.values()].filter(piece => piece.isSample && !piece.photo);
   const sampleIds = new Set(samplePieces.map(piece => piece.id));
   const addedAt = new Set([...samplePlans, ...samplePieces].map(sample => sample.createdAt));
@@ -37,6 +38,8 @@ export function removeSamples(library: Records): Change {
     },
   };
 }
+
+export const removeSamples = (library: Records): Change => removeSamplesBut(library, () => false);
 
 /** Whether there is any sample to remove. */
 export function hasSamples(library: Records): boolean {

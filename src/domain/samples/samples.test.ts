@@ -5,6 +5,7 @@ import { applyChange } from '../change';
 import { lookHints } from '../looks/hints';
 import { lookPieces } from '../looks/lookPieces';
 import { saveLook } from '../looks/saveLook';
+import { revisePlan } from '../plans/revisePlan';
 import { planWeather } from '../weather/planWeather';
 import { hasSamples, removeSamples } from './removeSamples';
 import { addSampleTrip, findSampleTrip } from './sampleTrip';
@@ -77,6 +78,15 @@ test('a look that the user named stays, also when the samples are removed twice'
   const tried = withSamples();
   const left = withoutSamples(withoutSamples(dressLastDay(tried, 'Douro by boat', [named(tried, 'Red knit')])));
   expect([names(left.looks), names(left.pieces)]).toEqual([['Douro by boat'], ['Red knit']]);
+});
+
+test('the sample trip becomes the user’s own with another title or place, not with other dates', () => {
+  const trip = findSampleTrip(withSamples());
+  const staysSample = changed => revisePlan(trip, { ...trip, ...changed }, later).plan.isSample;
+  expect(staysSample({ title: 'Our honeymoon' })).toBe(false);
+  expect(staysSample({ stops: [{ ...trip.stops[0], name: 'Rome' }] })).toBe(false);
+  expect(staysSample({ title: ` ${trip.title} `, endDate: '2027-01-20' })).toBe(true);
+  expect(staysSample({ endDate: trip.startDate })).toBe(true);
 });
 
 test('a sample piece that was given a photo stays', () => {

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { today } from '../../data/clock';
 import { currentLibrary, useLibrary } from '../../data/library';
+import { holdsOwnWork } from '../../domain/samples/ownWork';
 import { hasSamples, removeSamples } from '../../domain/samples/removeSamples';
 import { currentText } from '../../i18n/locale';
 import { plansText } from '../../i18n/texts/plans';
+import { confirm } from '../../ui/confirm';
 import { saveChange } from './saveChange';
 
 interface Samples {
@@ -11,6 +13,15 @@ interface Samples {
   /** Adds the sample trip, unless it is there already, and opens it. */
   add: () => Promise<void>;
   remove: () => Promise<boolean>;
+}
+
+async function removeWithCare(): Promise<boolean> {
+  const text = currentText(plansText);
+  const library = currentLibrary();
+  const used = [...library.plans.values()].find(plan => plan.isSample && holdsOwnWork(library, plan));
+  const question = used && { ...text.samplesUsed(used.title), action: text.removeSamples, destructive: true };
+  if (question && !(await confirm(question))) return false;
+  return saveChange(removeSamples, { undo: text.samplesRemoved });
 }
 
 export function useSamples(): Samples {
@@ -26,6 +37,6 @@ export function useSamples(): Samples {
       const trip = findSampleTrip(currentLibrary());
       if (trip) navigation.navigate('PlanDetail', { planId: trip.id });
     },
-    remove: () => saveChange(removeSamples, { undo: currentText(plansText).samplesRemoved }),
+    remove: removeWithCare,
   };
 }

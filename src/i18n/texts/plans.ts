@@ -12,6 +12,10 @@ export const plansText = defineText({
     samplesHere: 'You’re looking at sample pieces and plans.',
     removeSamples: 'Remove samples',
     samplesRemoved: 'Samples removed',
+    samplesUsed: (trip: string) => ({
+      title: `Remove “${trip}” too?`,
+      message: 'You have added things of your own to this sample trip. To keep it, give it a new title first.',
+    }),
     past: 'Past plans',
     today: 'Today',
     tomorrow: 'Tomorrow',
@@ -30,6 +34,11 @@ export const plansText = defineText({
     samplesHere: 'Du siehst Beispielteile und -pläne.',
     removeSamples: 'Beispiele entfernen',
     samplesRemoved: 'Beispiele entfernt',
+    samplesUsed: trip => ({
+      title: `Auch „${trip}“ entfernen?`,
+      message:
+        'Du hast dieser Beispielreise Eigenes hinzugefügt. Gib ihr zuerst einen neuen Titel, wenn du sie behalten möchtest.',
+    }),
     past: 'Vergangene Pläne',
     today: 'Heute',
     tomorrow: 'Morgen',
@@ -48,6 +57,10 @@ export const plansText = defineText({
     samplesHere: 'Ces pièces et ce projet sont des exemples.',
     removeSamples: 'Retirer les exemples',
     samplesRemoved: 'Exemples retirés',
+    samplesUsed: trip => ({
+      title: `Retirer aussi «\u00a0${trip}\u00a0»\u00a0?`,
+      message: 'Ce voyage d’exemple contient vos ajouts. Pour le garder, donnez-lui d’abord un nouveau titre.',
+    }),
     past: 'Projets passés',
     today: 'Aujourd’hui',
     tomorrow: 'Demain',
@@ -66,6 +79,10 @@ export const plansText = defineText({
     samplesHere: 'Stai guardando capi e programmi di esempio.',
     removeSamples: 'Rimuovi gli esempi',
     samplesRemoved: 'Esempi rimossi',
+    samplesUsed: trip => ({
+      title: `Rimuovere anche “${trip}”?`,
+      message: 'Hai aggiunto cose tue a questo viaggio di esempio. Per tenerlo, dagli prima un nuovo titolo.',
+    }),
     past: 'Programmi passati',
     today: 'Oggi',
     tomorrow: 'Domani',

@@ -6,6 +6,7 @@ import { createPlan, type PlanForm } from '../../../domain/plans/createPlan';
 import { editPlan } from '../../../domain/plans/editPlan';
 import { isActive } from '../../../domain/plans/planOrder';
 import { revisePlan } from '../../../domain/plans/revisePlan';
+import { countsAsPlan } from '../../../domain/premium/limits';
 import { currentFormat, currentText } from '../../../i18n/locale';
 import { slotNameText } from '../../../i18n/texts/occasions';
 import { planEditorText } from '../../../i18n/texts/planEditor';
@@ -32,10 +33,9 @@ function confirmLoss(plan: Plan, lost: Slot[]): Promise<boolean> {
 
 /** Resolves with the plan's id, or null if the user or a limit stopped it. */
 export async function saveEditedPlan(plan: Plan, form: PlanForm, gate: LimitGate): Promise<string | null> {
-  const { lost } = revisePlan(plan, form, currentStamp());
+  const { lost, plan: revised } = revisePlan(plan, form, currentStamp());
   if (lost.length > 0 && !(await confirmLoss(plan, lost))) return null;
-  const wakes = !plan.isSample && !isActive(plan, today()) && isActive(form, today());
-  if (wakes && !(await gate.admit('plans'))) return null;
+  if (!countsAsPlan(plan, today()) && countsAsPlan(revised, today()) && !(await gate.admit('plans'))) return null;
   const isMoved = form.startDate !== plan.startDate || form.endDate !== plan.endDate;
   const undo = isMoved ? currentText(planEditorText).datesChanged : undefined;
   const saved = await saveChange(
