@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { button, openSampleTrip, sheet } from './support/planSteps';
+import { addItems, openPackingList, packItem, tick } from './support/packingSteps';
+import { button, createPlan, openSampleTrip, sheet } from './support/planSteps';
 import { expect, test } from './support/test';
 import { addPiece, photoFile, pickWith, pieceTile } from './support/wardrobeSteps';
 
@@ -37,5 +38,49 @@ test('a backup moves everything to another browser, and the restore can be undon
   await button(other, /^Undo the last restore/).click();
   await button(sheet(other), 'Undo the last restore').click();
   await expect(other.getByText('Nothing here yet')).toBeVisible();
+  await other.close();
+});
+
+test('adding a backup names the plan that it updates, and keeps what only this device had on its list', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  const other = await browser.newPage({ baseURL });
+  async function carryOver(from, to) {
+    await button(from, 'Back').click();
+    await button(from, 'Back').click();
+    await from.getByRole('tab', { name: 'Settings' }).click();
+    await button(from, /^Backup and export/).click();
+    const zip = await download(from, 'Save a backup');
+    await to.goto('/backup');
+    await pickWith(to, /^Restore from a backup/, zip);
+  }
+  async function openList(device) {
+    await device.goto('/');
+    await button(device, /Lisbon/).click();
+    await openPackingList(device);
+  }
+
+  await page.goto('/');
+  await createPlan(page);
+  await openPackingList(page);
+  await addItems(page, 'Passport');
+  await carryOver(page, other);
+  await button(other, 'Restore').click();
+  await expect(other.getByText('Backup restored')).toBeVisible();
+
+  await openList(page);
+  await addItems(page, 'Insulin');
+  await openList(other);
+  await tick(other, 'Passport');
+  await carryOver(other, page);
+  await expect(sheet(page)).toContainText('The backup has a newer version of Lisbon.');
+  await button(page, 'Add to what is here').click();
+  await expect(page.getByText('Backup restored')).toBeVisible();
+
+  await openList(page);
+  await expect(packItem(page, 'Passport')).toBeChecked();
+  await expect(packItem(page, 'Insulin')).not.toBeChecked();
   await other.close();
 });

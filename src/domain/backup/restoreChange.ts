@@ -1,7 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { applyChange, changeBetween, type FullChange } from '../change';
-import type { Library, Look, Piece } from '../model';
-import { removeSamples } from '../samples/removeSamples';
+import type { Library, Look, Piece, Plan } from '../model';
+import { holdsOwnWork } from '../samples/ownWork';
+import { removeSamplesBut } from '../samples/removeSamples';
+import { mergePlans } from './mergePlans';
 
 export type RestoreMode = 'merge' | 'replace';
 
@@ -12,19 +14,26 @@ function settled<T extends { id: string }>(wanted: Iterable<T>, present: Readonl
   );
 }
 
+/** The backup's versions of plans that the device has too, but changed less recently. */
+export function newerInBackup(device: Library, backup: Library): Plan[] {
+  return [...backup.plans.values()].filter(
+    ({ id, updatedAt }) => updatedAt > (device.plans.get(id)?.updatedAt ?? updatedAt),
+  );
+}
+
 function merged(device: Library, whole: Library): Library {
   // One set of samples is enough. Any sample counts, needed or not, or else a second merge could decide otherwise.
   const hasSamples = [...device.pieces.values(), ...device.plans.values()].some(record => record.isSample);
-  const backup = hasSamples ? applyChange(whole, removeSamples(whole)) : whole;
+  const matters = (trip: Plan) => device.plans.has(trip.id) || holdsOwnWork(whole, trip);
+  const backup = hasSamples ? applyChange(whole, removeSamplesBut(whole, matters)) : whole;
   const missing = <T extends { id: string }>(theirs: ReadonlyMap<string, T>, ours: ReadonlyMap<string, T>) =>
     [...theirs.values()].filter(each => !ours.has(each.id));
 
-  const plans = [...backup.plans.values()].filter(
-    plan => plan.updatedAt > (device.plans.get(plan.id)?.updatedAt ?? ''),
-  );
-  const inNewerPlan = new Set(
-    plans.filter(plan => device.plans.has(plan.id)).flatMap(plan => plan.slots.map(slot => slot.lookId)),
-  );
+  const plans = [...backup.plans.values()].map(theirs => {
+    const ours = device.plans.get(theirs.id);
+    return ours ? mergePlans(ours, theirs) : theirs;
+  });
+  const inNewerPlan = new Set(newerInBackup(device, backup).flatMap(plan => plan.slots.map(slot => slot.lookId)));
   function isWanted(look: Look): boolean {
     const ours = device.looks.get(look.id);
     // A look that only lost deleted pieces gets them back along with the pieces themselves.
@@ -47,7 +56,7 @@ function merged(device: Library, whole: Library): Library {
   });
 }
 
-/** Merging adds what the device lacks, and takes a plan that both have from whichever changed it last. */
+/** Merging adds what the device lacks, within a plan that both have too. */
 export function restoreChange(device: Library, backup: Library, mode: RestoreMode): FullChange {
   const wanted = mode === 'merge' ? merged(device, backup) : backup;
   return changeBetween(device, {

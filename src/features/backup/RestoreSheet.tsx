@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Backup } from '../../data/backup/openBackup';
 import { currentLibrary } from '../../data/library';
-import type { RestoreMode } from '../../domain/backup/restoreChange';
+import { newerInBackup, type RestoreMode } from '../../domain/backup/restoreChange';
 import { localDate } from '../../domain/dates';
 import { libraryWords } from '../../i18n/libraryWords';
 import { useFormat, useText } from '../../i18n/locale';
@@ -25,6 +25,7 @@ export function RestoreSheet({ backup, onRestore, onClose }: Props): ReactElemen
   const isEmpty = holdsNothing(here);
   const photos = [...backup.library.pieces.values(), ...backup.waitingPieces].filter(piece => piece.photo).length;
   const waiting = backup.waitingPieces.length;
+  const newer = newerInBackup(here, backup.library).map(plan => here.plans.get(plan.id)!.title);
 
   const footer = (
     <>
@@ -41,6 +42,7 @@ export function RestoreSheet({ backup, onRestore, onClose }: Props): ReactElemen
       <Text font="medium">
         {libraryWords(backup.library, waiting > 0 && text.waiting(waiting), photos > 0 && text.photos(photos))}
       </Text>
+      {newer.length > 0 && <Text variant="small">{text.newerPlans(format.list(newer))}</Text>}
       {!isEmpty && (
         <Text variant="small" tone="muted">
           {text.choiceHint(libraryWords(here))}
