@@ -16,14 +16,19 @@ export const packItem = (page, name) => page.getByRole('checkbox', { name: new R
 export const expectPacked = (page, packed, total) =>
   expect(page.getByRole('progressbar', { name: `${packed}/${total} packed`, exact: true })).toBeVisible();
 
-/** The list draws only what is near the screen, so this scrolls from the top until `target` is drawn. */
+/** The list draws only what is near the screen, so this scrolls until `target` is in view, where it stays drawn. */
 export async function reach(page, target) {
   const list = page.getByTestId('packing-list');
-  for (let top = 0; (await target.count()) === 0; top += 500) {
-    const hasMore = await list.evaluate((element, y) => ((element.scrollTop = y), y < element.scrollHeight), top);
+  // On a busy machine a row can be drawn too late to be seen, or be dropped just after it was found.
+  await expect(async () => {
+    for (let top = 0, hasMore = true; hasMore && (await target.count()) === 0; top += 500) {
+      hasMore = await list.evaluate((element, y) => ((element.scrollTop = y), y < element.scrollHeight), top);
+      await nextFrames(page);
+    }
+    await target.evaluateAll(([row]) => row?.scrollIntoView({ block: 'nearest' }));
     await nextFrames(page);
-    if (!hasMore) break;
-  }
+    await expect(target).toBeInViewport({ timeout: 3000 });
+  }).toPass({ timeout: 90_000 });
   return target;
 }
 
@@ -32,8 +37,12 @@ export async function tick(page, ...names) {
 }
 
 export async function tickEverything(page) {
-  const open = page.getByRole('checkbox', { checked: false });
-  while (await (await reach(page, open)).count()) await open.first().click();
+  const progress = page.getByRole('progressbar');
+  await expect(progress).toHaveAccessibleName(/\/[1-9]/);
+  for (let label; !/^(\d+)\/\1 /.test((label = await progress.getAttribute('aria-label')));) {
+    await (await reach(page, page.getByRole('checkbox', { checked: false }).first())).click();
+    await expect(progress).not.toHaveAttribute('aria-label', label);
+  }
 }
 
 /** Several lines arrive as one paste. */
