@@ -6,11 +6,11 @@ import { availableParallelism } from 'node:os';
 const AT_ONCE = Math.min(availableParallelism(), 4);
 const cruise = 'depcruise src server contract --output-type err';
 
-// Slowest first, so that the cores finish together. Each step keeps to one or two cores.
+// Slow steps first, and `phone` early because it uses one core where the others use two, so that the cores finish together.
 const STEPS = {
   browser: 'node scripts/installChromium.js && node scripts/buildWeb.js && playwright test --workers 2',
-  bundles: 'node scripts/phone/bundle.js',
   phone: 'jest --runInBand',
+  bundles: 'node scripts/phone/bundle.js',
   unit: 'vitest run --maxWorkers=2',
   lint: 'eslint --max-warnings 0',
   format: 'prettier --check --log-level warn .',
