@@ -1,10 +1,10 @@
-import { type ReactElement, type ReactNode, use, useLayoutEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 import { Pace } from '../data/useStored';
 
 /** Longer than the gap between quick taps, and short enough for a swipe back to find the screen up to date. */
 const QUIET_MS = 700;
 
-function createPace(outer: (notify: () => void) => void) {
+function createPace() {
   const waiting = new Set<() => void>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isCovered = false;
@@ -20,7 +20,7 @@ function createPace(outer: (notify: () => void) => void) {
       if (!covered) catchUp();
     },
     pace: (notify: () => void) => {
-      if (!isCovered) return outer(notify);
+      if (!isCovered) return notify();
       waiting.add(notify);
       clearTimeout(timer);
       timer = setTimeout(catchUp, QUIET_MS);
@@ -30,8 +30,7 @@ function createPace(outer: (notify: () => void) => void) {
 
 /** While it is covered, what is inside catches up with the data only in quiet moments. */
 export function Paced({ isCovered, children }: { isCovered: boolean; children: ReactNode }): ReactElement {
-  const outer = use(Pace);
-  const [pacer] = useState(() => createPace(outer));
+  const [pacer] = useState(createPace);
   useLayoutEffect(() => {
     pacer.setCovered(isCovered);
   }, [pacer, isCovered]);

@@ -11,7 +11,6 @@ import { KEPT_LIST, keptPhotos } from './keptPhotos';
 
 const held = new Set<string>();
 const inTurn = pLimit(1);
-let pauses = 0;
 
 /** Keeps a new photo until a piece or a draft has named it, or else until the app next starts. */
 export function holdPhoto(name: string): void {
@@ -22,14 +21,7 @@ export function holdPhoto(name: string): void {
  * For work on the whole folder, as when a restore writes files ahead of their rows. It runs one job at a time, so that
  * none sees another half done, and nothing is swept meanwhile.
  */
-export async function withoutSweeping<T>(work: () => Promise<T>): Promise<T> {
-  pauses++;
-  try {
-    return await inTurn(work);
-  } finally {
-    pauses--;
-  }
-}
+export const withoutSweeping = <T>(work: () => Promise<T>): Promise<T> => inTurn(work);
 
 function stringsIn(value: unknown): string[] {
   if (typeof value === 'string') return [value];
@@ -53,7 +45,8 @@ export async function hasUnusedPhotos(): Promise<boolean> {
 
 function canTellWhatIsUsed(): boolean {
   const isRead = queryClient.getQueryData(libraryQuery.queryKey) && queryClient.getQueryData(documentsQuery.queryKey);
-  return Boolean(isRead) && pauses === 0 && !useDamage.getState().error && !hasUnwrittenChanges();
+  const isIdle = inTurn.activeCount + inTurn.pendingCount === 0;
+  return Boolean(isRead) && isIdle && !useDamage.getState().error && !hasUnwrittenChanges();
 }
 
 /** Removes the files that no piece, undo, draft, running import or set-aside database needs. */

@@ -8,23 +8,22 @@ import { showToast } from '../../../platform/toast';
 import { addPhotos } from '../addPhotos';
 import { DropZone } from '../DropZone';
 
-let gridsInView = 0;
+let isInView = false;
 
-function countAsInView(): () => void {
-  gridsInView++;
-  return () => gridsInView--;
+function markAsInView(): () => void {
+  isInView = true;
+  return () => (isInView = false);
 }
 
 // An import outlives the tab that started it.
 useImport.subscribe(({ running, added }, before) => {
-  if (before.running && !running && added > 0 && gridsInView === 0)
-    showToast(currentText(wardrobeText).added(added), 'done');
+  if (before.running && !running && added > 0 && !isInView) showToast(currentText(wardrobeText).added(added), 'done');
 });
 
 /** Whatever depends on the tab being in front. It is apart so that changing tabs does not draw the grid again. */
 export function WhileShowing({ onBack }: { onBack: (() => void) | null }): ReactElement | null {
   const isShowing = useIsFocused();
   useEffect(() => (isShowing && onBack ? onSystemBack(onBack) : undefined), [isShowing, onBack]);
-  useEffect(() => (isShowing ? countAsInView() : undefined), [isShowing]);
+  useEffect(() => (isShowing ? markAsInView() : undefined), [isShowing]);
   return isShowing ? <DropZone onPhotos={addPhotos} /> : null;
 }
